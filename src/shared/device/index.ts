@@ -1,0 +1,11 @@
+export type * from './clock';
+export * from './componentNames';
+export type * from './deviceServices';
+export type * from './inputDevices';
+export type * from './keyValueStorage';
+export type * from './notifier';
+export type * from './overlayHost';
+export * from './PermissionDeniedError';
+export type * from './scheduler';
+export type * from './subscription';
+export type * from './usageSource';
