@@ -1,0 +1,34 @@
+import {createReadStream} from 'node:fs';
+import type {IncomingMessage, ServerResponse} from 'node:http';
+import path from 'node:path';
+
+const FILE_PATH_BY_URL_PATH: Record<string, string> = {
+  '/': path.join(__dirname, '../index.html'),
+  '/fonts/fraunces-semibold.ttf':
+    require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+  '/fonts/roboto-regular.ttf':
+    require.resolve('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'),
+  '/fonts/roboto-medium.ttf':
+    require.resolve('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf'),
+  '/fonts/roboto-bold.ttf':
+    require.resolve('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
+  '/fonts/icons.ttf':
+    require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+};
+
+/** Connect middleware that serves the preview's page and fonts. */
+export function serveStaticFile(
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: () => void,
+): void {
+  const {pathname} = new URL(request.url ?? '/', 'http://localhost');
+  const filePath = FILE_PATH_BY_URL_PATH[pathname];
+  if (filePath === undefined) {
+    next();
+    return;
+  }
+  const contentType = filePath.endsWith('.ttf') ? 'font/ttf' : 'text/html';
+  response.setHeader('Content-Type', contentType);
+  createReadStream(filePath).pipe(response);
+}
