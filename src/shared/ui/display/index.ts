@@ -1,0 +1,7 @@
+export {
+  DisplayContext,
+  useDisplay,
+  type ColorScheme,
+  type Display,
+} from './DisplayContext';
+export {PhoneDisplayProvider} from './PhoneDisplayProvider';

@@ -1,0 +1,3 @@
+export * from './display';
+export * from './hooks';
+export * from './theme';

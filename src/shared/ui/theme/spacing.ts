@@ -1,0 +1,5 @@
+/** In dp. */
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
+
+/** In dp. */
+export const MIN_TOUCH_TARGET = 48;
