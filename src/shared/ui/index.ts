@@ -1,3 +1,4 @@
+export * from './components';
 export * from './display';
 export * from './hooks';
 export * from './theme';

@@ -11,5 +11,6 @@ export {radii} from './radii';
 export {MIN_TOUCH_TARGET, spacing} from './spacing';
 export {DarkTheme, ThemeProvider} from './ThemeProvider';
 export type {AppTheme} from './themes';
+export {tones, type Tone} from './tones';
 export {typography, type TextVariant} from './typography';
 export {useAppTheme} from './useAppTheme';

@@ -1,1 +1,10 @@
-export const common = {} as const;
+export const common = {
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  couldNotSave: 'Could not save',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+} as const;

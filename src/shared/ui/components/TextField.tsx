@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {useControlledText, type ControlledText} from '../hooks';
+import {createStyleHook} from '../theme';
+import {FieldError} from './FieldError';
+
+type KeyboardProps = Pick<
+  TextInputProps,
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'editable'
+  | 'inputMode'
+  | 'maxLength'
+  | 'onSubmitEditing'
+  | 'returnKeyType'
+  | 'submitBehavior'
+>;
+
+interface TextFieldProps extends ControlledText, KeyboardProps {
+  label: string;
+  errorMessage?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  errorMessage,
+  style,
+  ...keyboardProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const textProps = useControlledText({value, onChangeText});
+
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        error={errorMessage !== undefined}
+        outlineStyle={styles.outline}
+        style={styles.input}
+        {...keyboardProps}
+        {...textProps}
+      />
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors, spacing, radii}) => ({
+  field: {gap: spacing.sm},
+  outline: {borderRadius: radii.field},
+  input: {backgroundColor: colors.surface},
+}));
