@@ -5,13 +5,18 @@ import {consumeFault, type CountedFault} from './faults';
 
 export type KillTiming = 'beforeCommit' | 'afterCommit';
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
+/** In UTF-8 a code unit takes a second byte from U+0080, and a third from U+0800. */
+const SECOND_BYTE_PATTERN = /[\u0080-\uffff]/g;
+/** Excludes surrogates: a pair takes four bytes. */
+const THIRD_BYTE_PATTERN = /[\u0800-\ud7ff\ue000-\uffff]/g;
 
 /** Returns the length of `text` in UTF-8. */
 export function countBytes(text: string): number {
-  return text.replace(NON_ASCII_PATTERN, match =>
-    encodeURIComponent(match).replace(/%../g, '_'),
-  ).length;
+  return (
+    text.length +
+    (text.match(SECOND_BYTE_PATTERN)?.length ?? 0) +
+    (text.match(THIRD_BYTE_PATTERN)?.length ?? 0)
+  );
 }
 
 /** AsyncStorage: atomic calls that run one at a time, in order. */
