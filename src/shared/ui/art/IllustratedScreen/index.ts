@@ -1,0 +1,3 @@
+export {HEADER_HEIGHTS} from './headerLayout';
+export {IllustratedList} from './IllustratedList';
+export {IllustratedScreen} from './IllustratedScreen';
