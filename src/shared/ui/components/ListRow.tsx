@@ -16,7 +16,7 @@ interface ListRowProps extends AccessibilityProps {
   description?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** Moves under the title with large text. */
+  /** Moves under the title with large text, unless it is the mark of a checkable row. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** Defaults to true for a row with `onPress`. */
@@ -43,6 +43,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const {isLargeText} = useLayout();
+  const isStacked =
+    isLargeText && accessibilityProps['aria-checked'] === undefined;
   const content = (
     <>
       {hasDivider && (
@@ -62,11 +64,11 @@ export function ListRow({
         {description !== undefined && (
           <Text color="onSurfaceVariant">{description}</Text>
         )}
-        {isLargeText && trailing && (
+        {isStacked && trailing && (
           <View style={styles.stackedTrailing}>{trailing}</View>
         )}
       </View>
-      {!isLargeText && trailing}
+      {!isStacked && trailing}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );

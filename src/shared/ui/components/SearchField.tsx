@@ -63,7 +63,8 @@ const useStyles = createStyleHook(({colors, spacing, radii, typography}) => ({
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.onSurface,
   },
 }));

@@ -89,6 +89,8 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     width: '100%',
     maxWidth: 440,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },

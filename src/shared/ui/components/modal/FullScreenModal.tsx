@@ -2,6 +2,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLayout} from '../../hooks';
 import {createStyleHook, spacing} from '../../theme';
 import {KeyboardSafeView} from '../KeyboardSafeView';
 import {ModalFooter} from './ModalFooter';
@@ -15,8 +16,10 @@ interface FullScreenModalProps {
   onDismiss: () => void;
   /** Pinned at the top; usually a ModalHeader. */
   header?: ReactNode;
-  /** Pinned above the keyboard. Its height is capped, so long text in it needs a ScrollView. */
+  /** Buttons, pinned above the keyboard. */
   footer?: ReactNode;
+  /** Shown above `footer`, or beside it in landscape. It scrolls when it is long. */
+  footerNotice?: ReactNode;
   /** When false, `children` fill the modal, and handle their own scrolling and insets. */
   isScrollable?: boolean;
   onScroll?: ScrollViewProps['onScroll'];
@@ -29,12 +32,14 @@ export function FullScreenModal({
   onDismiss,
   header,
   footer,
+  footerNotice,
   isScrollable = true,
   onScroll,
   children,
 }: FullScreenModalProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {isLandscape} = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const sideInsets = {paddingLeft: insets.left, paddingRight: insets.right};
 
@@ -69,12 +74,21 @@ export function FullScreenModal({
               onHeightChange={setFooterHeight}
               style={[
                 styles.footer,
+                isLandscape && styles.landscapeFooter,
                 {
                   paddingLeft: insets.left + spacing.lg,
                   paddingRight: insets.right + spacing.lg,
                 },
               ]}>
-              {footer}
+              {footerNotice && (
+                <ScrollView contentContainerStyle={styles.stack}>
+                  {footerNotice}
+                </ScrollView>
+              )}
+              <View
+                style={[styles.stack, isLandscape && styles.landscapeButtons]}>
+                {footer}
+              </View>
             </ModalFooter>
           )}
         </KeyboardSafeView>
@@ -96,4 +110,11 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingTop: spacing.sm,
   },
   footer: {maxHeight: '50%'},
+  landscapeFooter: {
+    maxHeight: '40%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
+  landscapeButtons: {alignSelf: 'flex-end', width: '35%'},
+  stack: {gap: spacing.sm},
 }));

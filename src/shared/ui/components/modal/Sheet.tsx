@@ -71,6 +71,7 @@ export function Sheet({
       {hasBackdrop && <Backdrop onPress={onDismiss} />}
       <Animated.View
         exiting={slideOut}
+        pointerEvents="box-none"
         style={[
           styles.window,
           {paddingLeft: insets.left, paddingRight: insets.right},
@@ -136,7 +137,7 @@ export function Sheet({
 }
 
 const useStyles = createStyleHook(({colors, radii}) => ({
-  window: {flex: 1, alignItems: 'center', pointerEvents: 'box-none'},
+  window: {flex: 1, alignItems: 'center'},
   column: {flex: 1, width: '100%', maxWidth: 640, pointerEvents: 'box-none'},
   sheet: {
     overflow: 'hidden',
