@@ -1,0 +1,1 @@
+export {createAndroidDeviceServices} from './createAndroidDeviceServices';
