@@ -14,6 +14,7 @@ import {rules} from './rules';
 import {settings} from './settings';
 import {startup} from './startup';
 import {system} from './system';
+import {tabs} from './tabs';
 import {time} from './time';
 
 export const en = {
@@ -33,5 +34,6 @@ export const en = {
   settings,
   startup,
   system,
+  tabs,
   time,
 } as const;

@@ -1,0 +1,6 @@
+export const tabs = {
+  apps: 'Apps',
+  commitment: 'Oath',
+  rewards: 'Keep',
+  settings: 'Settings',
+} as const;

@@ -1,0 +1,2 @@
+export * from './storeHooks';
+export * from './useDevice';

@@ -1,0 +1,16 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+
+/**
+ * Milliseconds on the app's own timeline, which follows the monotonic clock and continues across
+ * reboots. Moving the wall clock does not move it. Every field named `…At` holds one.
+ */
+export type ElapsedTime = number;
+
+/** What the device's clock shows, encoded as if it were a UTC epoch time in milliseconds. */
+export type LocalTime = number;
