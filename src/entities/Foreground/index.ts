@@ -1,0 +1,2 @@
+export * from './model/foreground';
+export * from './model/replayEvents';

@@ -1,0 +1,2 @@
+export * from './model/lock';
+export * from './model/lockDuration';

@@ -1,0 +1,4 @@
+export * from './model/applyDueChanges';
+export * from './model/applyRuleEdit';
+export * from './model/changeQueue';
+export * from './model/pendingChange';

@@ -1,0 +1,4 @@
+export * from './model/answers';
+export * from './model/generateQuest';
+export * from './model/quest';
+export * from './model/questHistory';

@@ -1,0 +1,3 @@
+export * from './model/classifyRuleChange';
+export * from './model/curfew';
+export * from './model/rule';

@@ -1,0 +1,2 @@
+export * from './model/sitting';
+export * from './model/sittingUpdates';

@@ -1,0 +1,2 @@
+export * from './model/checkpoint';
+export * from './model/currentTime';

@@ -1,0 +1,2 @@
+export * from './useNow';
+export * from './useTimeFormat';

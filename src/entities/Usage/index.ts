@@ -1,0 +1,2 @@
+export * from './model/applyUsageReading';
+export type * from './model/usageReading';

@@ -1,0 +1,2 @@
+export * from './model/accrueGold';
+export * from './model/wallet';
