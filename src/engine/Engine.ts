@@ -1,0 +1,220 @@
+import type {Store, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+import mitt from 'mitt';
+import {getElapsedTime} from '../entities/Time';
+import type {DeviceServices, Unsubscribe} from '../shared/device';
+import {stateCommitted} from '../shared/lib/recordSlice';
+import type {ElapsedTime} from '../shared/lib/time';
+import type {Command, CommandResult} from './commands';
+import {emitStateEvents, type EngineEvents} from './engineEvents';
+import {getChangedSlices, type EngineState} from './engineState';
+import {OverlayController} from './overlay/OverlayController';
+import {RunPipeline, type RunOutcome, type RunRequest} from './RunPipeline';
+import {getNextDeadline} from './scheduling/getNextDeadline';
+import {
+  getPollIntervalMs,
+  IDLE_POLL_INTERVAL_MS,
+} from './scheduling/getPollIntervalMs';
+import {WakeUpScheduler} from './scheduling/WakeUpScheduler';
+import {ensureCheckpoint} from './stateSteps';
+import {BackgroundWriter} from './storage/BackgroundWriter';
+import {RecordRepository} from './storage/RecordRepository';
+import {UsageMonitor} from './usage/UsageMonitor';
+
+export type EngineThunk<Result = Promise<CommandResult>> = ThunkAction<
+  Result,
+  EngineState,
+  Engine,
+  UnknownAction
+>;
+
+type EngineStore = Pick<Store<EngineState>, 'getState' | 'dispatch'>;
+
+/** Enforces the rules with no React tree, and is the only way to change the state. */
+export class Engine {
+  readonly events = mitt<EngineEvents>();
+
+  private readonly runMutex = new Mutex();
+  private readonly repository: RecordRepository;
+  private readonly writer: BackgroundWriter;
+  private readonly usage: UsageMonitor;
+  private readonly overlay: OverlayController;
+  private readonly pipeline: RunPipeline;
+  private readonly wakeUps: WakeUpScheduler;
+  private subscriptions: Unsubscribe[] = [];
+  private syncLoop: Promise<void> | null = null;
+  private isSyncRequested = false;
+
+  constructor(
+    readonly device: DeviceServices,
+    private readonly store: EngineStore,
+  ) {
+    this.repository = new RecordRepository(device.storage);
+    this.writer = new BackgroundWriter(this.repository);
+    this.usage = new UsageMonitor(device);
+    this.overlay = new OverlayController(device.overlayHost);
+    this.pipeline = new RunPipeline(
+      device,
+      this.repository,
+      this.usage,
+      this.overlay,
+    );
+    this.wakeUps = new WakeUpScheduler(device, () => this.requestSync());
+  }
+
+  /** Subscribes before the first query, so that no signal is lost in between. */
+  start(): void {
+    const {usageSource, overlayHost, scheduler} = this.device;
+    this.subscriptions = [
+      usageSource.subscribe(() => this.requestSync()),
+      overlayHost.subscribe(() => {
+        this.overlay.handleHostSignal(this.readElapsedTime());
+        this.requestSync();
+      }),
+      scheduler.subscribeToMaintenanceTask(async () => {
+        this.writer.requestWrite();
+        await this.requestSync();
+        await this.repository.waitForWrites();
+      }),
+    ];
+    this.requestSync();
+  }
+
+  stop(): void {
+    this.subscriptions.forEach(unsubscribe => unsubscribe());
+    this.wakeUps.setTimer(null);
+    this.wakeUps.setPollInterval(null);
+  }
+
+  /** Queries the usage events and runs. Requests during a query cause one more. Never rejects. */
+  requestSync(): Promise<void> {
+    this.isSyncRequested = true;
+    this.syncLoop ??= this.runSyncLoop();
+    return this.syncLoop;
+  }
+
+  /** Runs a user's edit. It is written first, and reaches the store only if the write succeeds. */
+  runEdit(command: Command): Promise<CommandResult> {
+    return this.runCommand({kind: 'edit', command});
+  }
+
+  /** Runs a command on blocks or locks. It takes effect at once, even if the write fails. */
+  runEnforcement(command: Command): Promise<CommandResult> {
+    return this.runCommand({kind: 'enforcement', command});
+  }
+
+  private readElapsedTime(): ElapsedTime {
+    return getElapsedTime(
+      this.store.getState().checkpoint,
+      this.device.clock.readClock(),
+    );
+  }
+
+  private async runCommand(request: RunRequest): Promise<CommandResult> {
+    const result = await this.executeRun(request);
+    if (result === 'failed') {
+      this.events.emit('saveFailed');
+    }
+    // A tap never waits for a query, so the app in front is checked after it.
+    this.requestSync();
+    return result;
+  }
+
+  private async runSyncLoop(): Promise<void> {
+    while (this.isSyncRequested) {
+      this.isSyncRequested = false;
+      try {
+        await this.syncUsage();
+      } catch (error) {
+        this.recoverFromError(error);
+      }
+    }
+    this.syncLoop = null;
+  }
+
+  private async syncUsage(): Promise<void> {
+    if (this.store.getState().loadStatus !== 'ready') {
+      await this.executeRun({kind: 'enforcement', command: state => state});
+    }
+    if (this.store.getState().loadStatus === 'ready') {
+      const result = await this.usage.queryUsage(this.store.getState());
+      await this.executeRun({kind: 'query', result});
+      this.isSyncRequested ||= result.outcome === 'slow';
+    }
+  }
+
+  /** The only function that takes the mutex, which is not re-entrant. Never rejects. */
+  private async executeRun(request: RunRequest): Promise<CommandResult> {
+    try {
+      const run = await this.runMutex.runExclusive(async () => {
+        const previous = await this.loadState();
+        if (!previous) {
+          return null;
+        }
+        const outcome = await this.pipeline.computeNextState(previous, request);
+        this.commitRun(previous, outcome);
+        return {previous, ...outcome};
+      });
+      if (run) {
+        emitStateEvents(this.events, run.previous, run.state);
+      }
+      return run?.result ?? 'failed';
+    } catch (error) {
+      this.recoverFromError(error);
+      return 'failed';
+    }
+  }
+
+  /** Returns the store's state, loading it at the first run. Null when a newer version wrote it. */
+  private async loadState(): Promise<EngineState | null> {
+    const state = this.store.getState();
+    if (state.loadStatus === 'ready') {
+      return state;
+    }
+    const loadedState = await this.repository
+      .loadState()
+      .catch((error: unknown) => {
+        this.store.dispatch(stateCommitted({loadStatus: 'readFailed'}));
+        throw error;
+      });
+    if (!loadedState) {
+      this.store.dispatch(stateCommitted({loadStatus: 'newerVersion'}));
+      return null;
+    }
+    return {
+      ...ensureCheckpoint(loadedState, this.device.clock),
+      loadStatus: 'ready',
+    };
+  }
+
+  private commitRun(
+    previous: EngineState,
+    {state, situation, storedState}: RunOutcome,
+  ): void {
+    this.store.dispatch(
+      stateCommitted(getChangedSlices(this.store.getState(), state)),
+    );
+    if (storedState) {
+      this.writer.recordWrite(storedState);
+    }
+    this.writer.writeIfDue(storedState ?? previous, state);
+
+    const deadline = getNextDeadline(
+      state,
+      situation,
+      this.overlay.getNextDeadline(state),
+    );
+    this.wakeUps.setTimer(
+      deadline === null ? null : deadline - this.readElapsedTime(),
+    );
+    this.wakeUps.setPollInterval(getPollIntervalMs(state, situation));
+    this.wakeUps.updateBackgroundWork(state);
+  }
+
+  /** The lost reading is replayed from the checkpoint at the next poll. */
+  private recoverFromError(error: unknown): void {
+    this.usage.resetCursor();
+    this.wakeUps.setTimer(IDLE_POLL_INTERVAL_MS);
+    this.events.emit('runFailed', error);
+  }
+}

@@ -1,0 +1,86 @@
+import {selectAllowanceMs} from '../../entities/Block';
+import {selectPendingChanges} from '../../entities/PendingChange';
+import {getCurfewPhase} from '../../entities/Rule';
+import {getSittingCloseAt} from '../../entities/Sitting';
+import {selectIsWatched} from '../../entities/WatchedApp';
+import {OWN_PACKAGE_NAME} from '../../shared/device';
+import {
+  DAY_MS,
+  findOffsetChange,
+  getMinuteOfWeek,
+  getStartOfDay,
+  MINUTE_MS,
+  type ElapsedTime,
+} from '../../shared/lib/time';
+import type {EngineState} from '../engineState';
+import type {Situation} from '../situation';
+import {IDLE_POLL_INTERVAL_MS} from './getPollIntervalMs';
+
+/** Keeps the gold on our own screens current. */
+const SCREEN_REFRESH_INTERVAL_MS = MINUTE_MS;
+
+/** The next midnight or curfew edge, or the daylight saving change before it. */
+function getCalendarDeadline(
+  {time, rules}: EngineState,
+  {calendar}: Situation,
+): ElapsedTime {
+  const minuteOfWeek = getMinuteOfWeek(time.localTime);
+  const delayMs = Math.min(
+    getStartOfDay(time.localTime) + DAY_MS - time.localTime,
+    ...Object.values(rules).map(
+      rule => getCurfewPhase(rule.curfews, minuteOfWeek).remainingMs,
+    ),
+  );
+  const deadline = time.nowAt + delayMs;
+  return (
+    findOffsetChange(calendar, {start: time.nowAt, end: deadline}) ?? deadline
+  );
+}
+
+/** The deadlines that only a successful query can settle. They may have passed already. */
+function getUsageDeadlines(
+  state: EngineState,
+  {packagesInUse}: Situation,
+): ElapsedTime[] {
+  const deadlines = Object.values(state.sittings).map(getSittingCloseAt);
+  for (const packageName of packagesInUse) {
+    if (selectIsWatched(state, packageName)) {
+      const allowanceMs = selectAllowanceMs(state, packageName);
+      const limitAt =
+        allowanceMs > 0 ? state.checkpoint.settledAt + allowanceMs : Infinity;
+      deadlines.push(limitAt, state.time.nowAt + IDLE_POLL_INTERVAL_MS);
+    } else if (packageName === OWN_PACKAGE_NAME) {
+      deadlines.push(state.time.nowAt + SCREEN_REFRESH_INTERVAL_MS);
+    }
+  }
+  return deadlines;
+}
+
+/** When the engine must run next even if no signal comes. Null while the screen is off. */
+export function getNextDeadline(
+  state: EngineState,
+  situation: Situation,
+  overlayDeadline: ElapsedTime,
+): ElapsedTime | null {
+  if (!situation.isScreenOn) {
+    return null;
+  }
+  const {nowAt} = state.time;
+  const fixedDeadlines = [
+    getCalendarDeadline(state, situation),
+    ...state.locks.map(lock => lock.endsAt),
+    ...selectPendingChanges(state).map(change => change.effectiveAt),
+  ].filter(deadline => deadline > nowAt);
+
+  if (!situation.hasUsageAccess) {
+    return Math.min(...fixedDeadlines);
+  }
+  if (situation.lastQueryOutcome === 'failed') {
+    return Math.min(...fixedDeadlines, nowAt + IDLE_POLL_INTERVAL_MS);
+  }
+  return Math.min(
+    ...fixedDeadlines,
+    ...getUsageDeadlines(state, situation),
+    overlayDeadline,
+  );
+}

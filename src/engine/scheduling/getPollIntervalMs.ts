@@ -1,0 +1,38 @@
+import {selectAllowanceMs, selectIsBlocked} from '../../entities/Block';
+import {selectWatchedApps} from '../../entities/WatchedApp';
+import {SECOND_MS} from '../../shared/lib/time';
+import type {EngineState} from '../engineState';
+import type {Situation} from '../situation';
+
+export const IDLE_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+const HOME_POLL_INTERVAL_MS = 100;
+const APP_POLL_INTERVAL_MS = 500;
+/** With less left, an app could pass its limit before an idle poll found it open. */
+const LOW_ALLOWANCE_MS = 10 * SECOND_MS;
+
+/** How often the native side checks for new events. Null for never. */
+export function getPollIntervalMs(
+  state: EngineState,
+  situation: Situation,
+): number | null {
+  const apps = selectWatchedApps(state);
+  if (!situation.isScreenOn || apps.length === 0) {
+    return null;
+  }
+  const needsFastDetection =
+    situation.hasUsageAccess &&
+    situation.hasOverlay &&
+    apps.some(
+      ({id}) =>
+        selectIsBlocked(state, id) ||
+        selectAllowanceMs(state, id) < LOW_ALLOWANCE_MS,
+    );
+  if (!needsFastDetection) {
+    return IDLE_POLL_INTERVAL_MS;
+  }
+  const isHomeInFront = situation.packagesInUse.every(
+    packageName => packageName === situation.homePackageName,
+  );
+  return isHomeInFront ? HOME_POLL_INTERVAL_MS : APP_POLL_INTERVAL_MS;
+}
