@@ -1,0 +1,37 @@
+import type {ComponentType, ReactElement} from 'react';
+import {BlockOverlayScreen} from '../screens/BlockOverlayScreen';
+import type {DeviceServices} from '../shared/device';
+import {DarkTheme} from '../shared/ui';
+import {createCore, type Core} from './createCore';
+import {MainContent} from './MainContent';
+import {RootProviders} from './providers/RootProviders';
+
+export interface App extends Core {
+  MainRoot: ComponentType;
+  OverlayRoot: ComponentType;
+}
+
+/** Starts the engine and returns the two React roots. The entry point adds the display provider. */
+export function createApp(device: DeviceServices): App {
+  const core = createCore(device);
+
+  function MainRoot(): ReactElement {
+    return (
+      <RootProviders core={core}>
+        <MainContent engine={core.engine} />
+      </RootProviders>
+    );
+  }
+
+  function OverlayRoot(): ReactElement {
+    return (
+      <RootProviders core={core}>
+        <DarkTheme>
+          <BlockOverlayScreen />
+        </DarkTheme>
+      </RootProviders>
+    );
+  }
+
+  return {...core, MainRoot, OverlayRoot};
+}

@@ -1,0 +1,6 @@
+export type TabParamList = {
+  Apps: undefined;
+  Commitment: undefined;
+  Rewards: undefined;
+  Settings: undefined;
+};
