@@ -1,0 +1,3 @@
+export * from './AppStatusChip';
+export * from './AppStatusRing';
+export * from './useLockEndFormat';
