@@ -1,12 +1,13 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {NavigationContainer, useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScreenVisibilityContext} from '../entities/Time/ui';
-import {AppsScreen} from '../screens/AppsScreen';
-import {BlockerSettingsScreen} from '../screens/BlockerSettingsScreen';
-import {CommitmentScreen} from '../screens/CommitmentScreen';
-import {RewardsScreen} from '../screens/RewardsScreen';
+import {TabBar} from './TabBar';
+import {TABS} from './tabs';
 import type {TabParamList} from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -23,6 +24,10 @@ function renderScreenLayout({children}: PropsWithChildren): ReactElement {
   return <TabVisibility>{children}</TabVisibility>;
 }
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
 export function TabNavigator(): ReactElement {
   const {t} = useTranslation();
   return (
@@ -30,27 +35,16 @@ export function TabNavigator(): ReactElement {
       <Tab.Navigator
         detachInactiveScreens={false}
         screenLayout={renderScreenLayout}
-        screenOptions={{headerShown: false}}>
-        <Tab.Screen
-          name="Apps"
-          component={AppsScreen}
-          options={{title: t('tabs.apps')}}
-        />
-        <Tab.Screen
-          name="Commitment"
-          component={CommitmentScreen}
-          options={{title: t('tabs.commitment')}}
-        />
-        <Tab.Screen
-          name="Rewards"
-          component={RewardsScreen}
-          options={{title: t('tabs.rewards')}}
-        />
-        <Tab.Screen
-          name="Settings"
-          component={BlockerSettingsScreen}
-          options={{title: t('tabs.settings')}}
-        />
+        screenOptions={{headerShown: false}}
+        tabBar={renderTabBar}>
+        {TABS.map(({name, screen, titleKey}) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={{title: t(titleKey)}}
+          />
+        ))}
       </Tab.Navigator>
     </NavigationContainer>
   );

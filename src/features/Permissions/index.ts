@@ -1,0 +1,5 @@
+export {usePermissionSettings} from './hooks/usePermissionSettings';
+export {DisabledSwitchHelp} from './ui/DisabledSwitchHelp';
+export {PermissionBanner} from './ui/PermissionBanner';
+export {PermissionStatusChip} from './ui/PermissionStatusChip';
+export {SettingsFailureDialog} from './ui/SettingsFailureDialog';
