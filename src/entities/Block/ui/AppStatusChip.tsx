@@ -13,7 +13,7 @@ export function AppStatusChip({appId}: {appId: string}): ReactElement {
   const status = useAppSelector(state => selectAppStatus(state, appId));
   const lock = useAppSelector(state => selectActiveLock(state, appId));
   const label = t(`apps.status.${status}`, {
-    end: lock && formatLockEnd(lock.endsAt),
+    end: lock ? formatLockEnd(lock.endsAt) : '',
   });
 
   return <StatusChip label={label} {...STATUS_APPEARANCES[status]} />;
