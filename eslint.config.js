@@ -25,6 +25,7 @@ const reactImports = {
 
 const siblingSliceImports = {
   regex: '^(\\.\\./)+[A-Z]\\w*/(model|ui|hooks)|^(\\.\\./){2}[A-Z]\\w*$',
+  caseSensitive: true,
   message: 'Features must not import each other. Compose them in a screen.',
 };
 

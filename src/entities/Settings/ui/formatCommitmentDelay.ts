@@ -5,5 +5,5 @@ import type {CommitmentDelayHours} from '../model/settings';
 export function formatCommitmentDelay(
   delayHours: CommitmentDelayHours,
 ): string {
-  return i18n.t(`commitment.delays.${delayHours}`);
+  return i18n.t(`commitment.delays.hours${delayHours}`);
 }

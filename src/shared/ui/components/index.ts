@@ -19,7 +19,7 @@ export {FullScreenModal} from './modal/FullScreenModal';
 export {ModalHeader} from './modal/ModalHeader';
 export {ModalLayer} from './modal/ModalLayer';
 export {Sheet} from './modal/Sheet';
-export * from './NumberedList';
+export {NumberedList} from './NumberedList';
 export {ProgressRing} from './ProgressRing';
 export {SearchField} from './SearchField';
 export {SectionHeader} from './SectionHeader';

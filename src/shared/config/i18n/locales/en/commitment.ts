@@ -1,3 +1,3 @@
 export const commitment = {
-  delays: {24: '24 hours', 168: '7 days', 720: '30 days'},
+  delays: {hours24: '24 hours', hours168: '7 days', hours720: '30 days'},
 } as const;
