@@ -1,1 +1,7 @@
-export const rewards = {} as const;
+export const rewards = {
+  todayChip: {
+    amount: '+{{gold}}',
+    suffix: 'today',
+    label: '{{gold}} gold earned today',
+  },
+} as const;
