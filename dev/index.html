@@ -5,6 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Blocker Quests preview</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/styles/base.css" />
+    <link rel="stylesheet" href="/styles/phone.css" />
+    <link rel="stylesheet" href="/styles/system.css" />
+    <link rel="stylesheet" href="/styles/panel.css" />
     <style>
       @font-face {
         font-family: Fraunces-SemiBold;
@@ -27,11 +31,6 @@
         src: url(/fonts/roboto-bold.ttf);
       }
       @font-face {
-        font-family: sans-serif-medium;
-        font-weight: 100 900;
-        src: url(/fonts/roboto-medium.ttf);
-      }
-      @font-face {
         font-family: MaterialDesignIcons;
         src: url(/fonts/icons.ttf);
       }
@@ -50,7 +49,11 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin: auto">
+        Building the preview. The first time takes about a minute.
+      </p>
+    </div>
     <script src="/dev/index.bundle?platform=web"></script>
   </body>
 </html>

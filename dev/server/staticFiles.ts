@@ -2,8 +2,20 @@ import {createReadStream} from 'node:fs';
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import path from 'node:path';
 
+const STYLES_DIRECTORY = path.join(__dirname, '../preview/styles');
+
+const CONTENT_TYPE_BY_EXTENSION: Record<string, string> = {
+  '.css': 'text/css',
+  '.html': 'text/html',
+  '.ttf': 'font/ttf',
+};
+
 const FILE_PATH_BY_URL_PATH: Record<string, string> = {
   '/': path.join(__dirname, '../index.html'),
+  '/styles/base.css': path.join(STYLES_DIRECTORY, 'base.css'),
+  '/styles/phone.css': path.join(STYLES_DIRECTORY, 'phone.css'),
+  '/styles/system.css': path.join(STYLES_DIRECTORY, 'system.css'),
+  '/styles/panel.css': path.join(STYLES_DIRECTORY, 'panel.css'),
   '/fonts/fraunces-semibold.ttf':
     require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
   '/fonts/roboto-regular.ttf':
@@ -16,7 +28,7 @@ const FILE_PATH_BY_URL_PATH: Record<string, string> = {
     require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
 };
 
-/** Connect middleware that serves the preview's page and fonts. */
+/** Connect middleware that serves the preview's page, styles and fonts. */
 export function serveStaticFile(
   request: IncomingMessage,
   response: ServerResponse,
@@ -28,7 +40,7 @@ export function serveStaticFile(
     next();
     return;
   }
-  const contentType = filePath.endsWith('.ttf') ? 'font/ttf' : 'text/html';
+  const contentType = CONTENT_TYPE_BY_EXTENSION[path.extname(filePath)]!;
   response.setHeader('Content-Type', contentType);
   createReadStream(filePath).pipe(response);
 }

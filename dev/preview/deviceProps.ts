@@ -1,0 +1,6 @@
+import type {DeviceState, SimulatedDevice} from '../device';
+
+export interface DeviceProps {
+  device: SimulatedDevice;
+  state: DeviceState;
+}

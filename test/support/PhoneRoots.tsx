@@ -1,0 +1,38 @@
+import {useSyncExternalStore} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  getVisibleActivity,
+  useLiveMainActivity,
+  type PhoneHarness,
+} from '../../dev/harness';
+import {PhoneDisplayProvider} from '../../src/shared/ui/display';
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});
+
+/** The app's two roots, as Android shows them. Queries skip the main root while it is hidden. */
+export function PhoneRoots({harness}: {harness: PhoneHarness}) {
+  const {device} = harness;
+  const state = useSyncExternalStore(device.subscribe, device.getState);
+  const activity = getVisibleActivity(state);
+  const hasMainActivity = useLiveMainActivity(state);
+  const {MainRoot, OverlayRoot} = harness.app;
+
+  return (
+    <View>
+      {hasMainActivity && (
+        <View
+          key={state.processId}
+          style={activity !== 'main' && styles.hidden}>
+          <PhoneDisplayProvider>
+            <MainRoot />
+          </PhoneDisplayProvider>
+        </View>
+      )}
+      {activity === 'overlay' && (
+        <PhoneDisplayProvider>
+          <OverlayRoot />
+        </PhoneDisplayProvider>
+      )}
+    </View>
+  );
+}
