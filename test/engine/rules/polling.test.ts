@@ -1,0 +1,48 @@
+import {TestPhone} from './TestPhone';
+
+function getPollIntervalMs(phone) {
+  return phone.device.getState().pollIntervalMs;
+}
+
+async function startLocked() {
+  const phone = await TestPhone.startWithRule({});
+  await phone.performAction('lockNow', {apps: ['video'], lockDuration: 25});
+  return phone;
+}
+
+describe('the poll interval', () => {
+  it('is 5 s while nothing is blocked', async () => {
+    expect(
+      getPollIntervalMs(await TestPhone.startWithRule({sittingLimitMin: 1})),
+    ).toBe(5000);
+  });
+
+  it('is 100 ms on the home screen while an app is blocked', async () => {
+    expect(getPollIntervalMs(await startLocked())).toBe(100);
+  });
+
+  it('is 500 ms in another app while an app is blocked', async () => {
+    const phone = await startLocked();
+    await phone.openAppFor(1, 'notes');
+    expect(getPollIntervalMs(phone)).toBe(500);
+  });
+
+  it('is 100 ms on the home screen while an app has under 10 s left', async () => {
+    const phone = await TestPhone.startWithRule({sittingLimitMin: 1});
+    await phone.openAppFor(51);
+    await phone.goHomeFor(5);
+    expect(getPollIntervalMs(phone)).toBe(100);
+  });
+
+  it('returns to 5 s when the lock ends', async () => {
+    const phone = await startLocked();
+    await phone.advanceSeconds(1500);
+    expect(getPollIntervalMs(phone)).toBe(5000);
+  });
+
+  it('is unset while the screen is off', async () => {
+    const phone = await startLocked();
+    await phone.device.turnScreenOff();
+    expect(getPollIntervalMs(phone)).toBeNull();
+  });
+});
