@@ -1,1 +1,3 @@
+export * from './hooks/useAppDetailsRefresh';
 export * from './model';
+export * from './ui/AppPickerSheet';

@@ -1,1 +1,3 @@
 export * from './model';
+export * from './ui/LockNowSheet';
+export * from './ui/ManualLockCountdown';

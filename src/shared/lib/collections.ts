@@ -18,3 +18,10 @@ export function pruneFinished<Item>(
   );
   return items.filter(item => !excessItems.has(item));
 }
+
+/** Removes `item` if `items` holds it, and appends it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}

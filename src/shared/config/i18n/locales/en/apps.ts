@@ -1,4 +1,13 @@
 export const apps = {
+  title: 'Apps',
+  todayTotal: 'Today in watched apps',
+  history: 'History',
+  watchedApps: 'Watched apps',
+  addApps: 'Add apps',
+  empty: {
+    title: 'No apps watched yet',
+    message: 'Choose the ones that take more time than you mean to give.',
+  },
   status: {
     locked: 'Locked until {{end}}',
     curfew: 'Curfew',
@@ -6,4 +15,27 @@ export const apps = {
     free: 'Free',
   },
   lockEnd: {midnight: 'midnight', tomorrow: '{{time}} tomorrow'},
+  card: {
+    hint: 'Opens its limits',
+    setLimits: 'Set limits',
+    notInstalled: 'Not installed',
+    limitsKept: 'Its limits return if you reinstall it',
+    today: 'Today',
+    sitting: 'Sitting',
+    minutes: ' min',
+    minutesOfLimit: '/{{limitMin}} min',
+    counting: 'Counting today’s use',
+    extension: 'Five more minutes: {{remaining}} of use left',
+    openBlock: 'The knight awaits your answer',
+    answer: 'Answer',
+    answerLabel: 'Answer the knight about {{appLabel}}',
+  },
+  pending: {
+    note: '{{change}} · in\u00a0{{wait}}',
+    limitRaised: '{{field}} rises to {{limit}}',
+    limitRemoved: '{{field}} is lifted',
+    curfewsChanged: 'Curfew becomes {{curfews}}',
+    curfewsRemoved: 'Curfew is lifted',
+    unwatch: 'Watching stops',
+  },
 } as const;

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {selectAnswerableBlock} from '../../../entities/Block';
+import type {WatchedApp} from '../../../entities/WatchedApp';
+import {openBlock} from '../../../features/Quest';
+import {useAppDispatch, useAppSelector} from '../../../shared/hooks';
+import {Button, createStyleHook, Text} from '../../../shared/ui';
+
+/** Some phones refuse to start the overlay activity from the background, so a block also opens from here. */
+export function OpenBlockRow({app}: {app: WatchedApp}): ReactElement | null {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const hasBlock = useAppSelector(
+    state => selectAnswerableBlock(state, app.id) !== null,
+  );
+
+  if (!hasBlock) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Text variant="labelLarge" color="onRewardContainer" style={styles.text}>
+        {t('apps.card.openBlock')}
+      </Text>
+      <Button
+        label={t('apps.card.answer')}
+        aria-label={t('apps.card.answerLabel', {appLabel: app.label})}
+        variant="reward"
+        size="compact"
+        onPress={() => dispatch(openBlock(app.id))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors, spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.rewardContainer,
+  },
+  text: {flex: 1},
+}));
