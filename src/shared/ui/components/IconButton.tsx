@@ -9,6 +9,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorToken;
+  disabled?: boolean;
 }
 
 export function IconButton({
@@ -16,13 +17,17 @@ export function IconButton({
   label,
   onPress,
   color = 'onSurface',
+  disabled = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const renderIcon = (): ReactElement => <Icon name={icon} color={color} />;
+  const renderIcon = (): ReactElement => (
+    <Icon name={icon} color={disabled ? 'outline' : color} />
+  );
   return (
     <PaperIconButton
       icon={renderIcon}
       accessibilityLabel={label}
+      disabled={disabled}
       onPress={onPress}
       style={styles.button}
     />
