@@ -1,0 +1,3 @@
+export * from './buildUsageHistory';
+export * from './countSolvedQuests';
+export * from './selectCombinedCapMin';

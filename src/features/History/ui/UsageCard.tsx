@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatDuration} from '../../../shared/lib/time';
+import {Card, spacing, Text} from '../../../shared/ui';
+import type {UsageHistory} from '../model';
+import {ChartLegend} from './ChartLegend';
+import {ComparisonChip} from './ComparisonChip';
+import {MonthChart} from './MonthChart';
+import {WeekChart} from './WeekChart';
+
+const DAYS_PER_WEEK = 7;
+
+interface UsageCardProps {
+  usage: UsageHistory;
+  capMin: number | null;
+  /** Undefined for all apps. */
+  appLabel: string | undefined;
+}
+
+function getAverageNoteKey({
+  days,
+  averageMs,
+}: UsageHistory): 'todayOnly' | 'today' | 'todayAndBlankDays' {
+  if (averageMs === null) {
+    return 'todayOnly';
+  }
+  return days.some(day => day.usedMs === null) ? 'todayAndBlankDays' : 'today';
+}
+
+export function UsageCard({
+  usage,
+  capMin,
+  appLabel,
+}: UsageCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {days, todayUsedMs, averageMs, comparison} = usage;
+  const figure = averageMs === null ? 'todayOnly' : 'average';
+  const Chart = days.length > DAYS_PER_WEEK ? MonthChart : WeekChart;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Text color="onSurfaceVariant">
+          {appLabel === undefined
+            ? t(`history.${figure}.allApps`)
+            : t(`history.${figure}.oneApp`, {app: appLabel})}
+        </Text>
+        <Text variant="displaySmall">
+          {formatDuration(averageMs ?? todayUsedMs)}
+        </Text>
+        {comparison && (
+          <ComparisonChip
+            differenceMs={comparison.differenceMs}
+            dayCount={days.length}
+          />
+        )}
+      </View>
+      <View style={styles.chart}>
+        <ChartLegend capMin={capMin} isCombined={appLabel === undefined} />
+        <Chart days={days} capMin={capMin} />
+      </View>
+      <View>
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {t(`history.notes.${getAverageNoteKey(usage)}`)}
+        </Text>
+        {comparison?.hasExcludedApps && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {t('history.notes.newApps')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  summary: {alignItems: 'flex-start', gap: 2},
+  chart: {gap: spacing.sm},
+});

@@ -1,0 +1,35 @@
+import {MINUTE_MS} from '../../../shared/lib/time';
+import type {HistoryDay} from '../model';
+
+/** In dp. */
+export const PLOT_HEIGHT = 200;
+/** A watched day with no use has a stub, which tells it from a blank day. */
+const MIN_BAR_HEIGHT = 3;
+/** Keeps the stroke of a cap line at the maximum inside the plot. */
+const TOP_PADDING = 2;
+/** Keeps a few seconds of use from filling the plot. */
+const MIN_SCALE_MS = 10 * MINUTE_MS;
+
+/** Chart labels share narrow columns, and each value is also given as an accessibility label. */
+export const MAX_LABEL_FONT_SCALE = 1.15;
+
+export interface ChartProps {
+  days: readonly HistoryDay[];
+  capMin: number | null;
+}
+
+/** Returns the duration that fills the plot. */
+export function getScaleMs({days, capMin}: ChartProps): number {
+  return Math.max(
+    MIN_SCALE_MS,
+    (capMin ?? 0) * MINUTE_MS,
+    ...days.map(day => day.usedMs ?? 0),
+  );
+}
+
+export function getBarHeight(durationMs: number, scaleMs: number): number {
+  return Math.max(
+    MIN_BAR_HEIGHT,
+    (durationMs / scaleMs) * (PLOT_HEIGHT - TOP_PADDING),
+  );
+}
