@@ -1,11 +1,20 @@
 import moment from 'moment';
 import {i18n} from '../../../shared/config/i18n';
 import {formatTimeOfDay} from '../../../shared/lib/time';
+import type {Loosening} from '../model/classifyRuleChange';
 import type {CurfewWindow} from '../model/curfew';
 import type {Rule} from '../model/rule';
 
 /** The weekdays in display order. 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+/** The fields of a rule in display order. */
+export const RULE_FIELDS = [
+  'sittingLimitMin',
+  'dailyCapMin',
+  'curfews',
+  'questTypes',
+] as const;
 
 export function getRuleFieldLabel(field: keyof Rule): string {
   return i18n.t(`rules.fields.${field}`);
@@ -47,7 +56,7 @@ export function formatWeekdays(days: readonly number[]): string {
     case 1:
       return first;
     case 2:
-      return i18n.t('rules.dayPair', {first, last});
+      return i18n.t('rules.pair', {first, last});
     default:
       return i18n.t('rules.dayRange', {first, last});
   }
@@ -74,4 +83,32 @@ export function formatCurfews(
       ),
     )
     .join('; ');
+}
+
+/** Formats the value of `field` in `rule`. */
+export function formatRuleValue(
+  rule: Rule,
+  field: keyof Rule,
+  is24HourFormat: boolean,
+): string {
+  switch (field) {
+    case 'sittingLimitMin':
+    case 'dailyCapMin':
+      return formatLimit(rule[field]);
+    case 'curfews':
+      return formatCurfews(rule.curfews, is24HourFormat);
+    case 'questTypes':
+      return rule.questTypes
+        .map(type => i18n.t(`rules.questTypes.${type}`))
+        .join(', ');
+  }
+}
+
+export function formatLoosening(
+  loosening: Loosening,
+  is24HourFormat: boolean,
+): string {
+  return loosening.field === 'curfews'
+    ? formatCurfews(loosening.value, is24HourFormat)
+    : formatLimit(loosening.value);
 }

@@ -1,1 +1,2 @@
 export * from './ruleCommands';
+export * from './ruleForm';

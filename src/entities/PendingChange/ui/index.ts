@@ -1,0 +1,2 @@
+export * from './ChangePreview';
+export * from './useRuleEditSave';

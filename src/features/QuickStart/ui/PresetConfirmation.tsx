@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ChangePreview,
+  useRuleEditSave,
+} from '../../../entities/PendingChange/ui';
+import type {WatchedApp} from '../../../entities/WatchedApp';
+import {formatAppNames} from '../../../entities/WatchedApp/ui';
+import {useAppDispatch} from '../../../shared/hooks';
+import {Button} from '../../../shared/ui';
+import {applyPreset, createPresetEdits, type PresetId} from '../model';
+
+interface PresetConfirmationProps {
+  presetId: PresetId;
+  apps: WatchedApp[];
+  onSaved: () => void;
+}
+
+export function PresetConfirmation({
+  presetId,
+  apps,
+  onSaved,
+}: PresetConfirmationProps): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const appIds = apps.map(app => app.id);
+  const edits = createPresetEdits(presetId, appIds);
+  const presetName = t(`quickStart.presets.${presetId}.name`);
+  const {isSaving, saveEdits} = useRuleEditSave({
+    edits,
+    writeEdits: () => dispatch(applyPreset(presetId, appIds)),
+    savedMessage: t('quickStart.applied', {
+      preset: presetName,
+      apps: formatAppNames(apps.map(app => app.label)),
+    }),
+    onSaved,
+  });
+
+  return (
+    <>
+      <ChangePreview edits={edits} isSaving={isSaving} isBrief />
+      <Button
+        label={t('quickStart.usePreset', {preset: presetName})}
+        onPress={saveEdits}
+      />
+    </>
+  );
+}

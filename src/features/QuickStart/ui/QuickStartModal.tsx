@@ -1,0 +1,78 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {selectWatchedApps} from '../../../entities/WatchedApp';
+import {useAppSelector} from '../../../shared/hooks';
+import {Button, FullScreenModal, spacing} from '../../../shared/ui';
+import {IllustratedScreen, Knight} from '../../../shared/ui/art';
+import {PRESET_IDS, type PresetId} from '../model';
+import {AddedApps} from './AddedApps';
+import {PresetCard} from './PresetCard';
+import {PresetConfirmation} from './PresetConfirmation';
+
+interface QuickStartModalProps {
+  /** The apps that were just added. */
+  appIds: readonly string[];
+  /** Called after a preset is saved, and on Android Back. */
+  onClose: () => void;
+  onSetLimitsManually: () => void;
+}
+
+export function QuickStartModal({
+  appIds,
+  onClose,
+  onSetLimitsManually,
+}: QuickStartModalProps): ReactElement {
+  const {t} = useTranslation();
+  const watchedApps = useAppSelector(selectWatchedApps);
+  const apps = watchedApps.filter(app => appIds.includes(app.id));
+  const [selectedId, setSelectedId] = useState<PresetId | null>(null);
+
+  const footer = (
+    <>
+      {selectedId ? (
+        <PresetConfirmation
+          presetId={selectedId}
+          apps={apps}
+          onSaved={onClose}
+        />
+      ) : (
+        <Button label={t('quickStart.noPreset')} disabled onPress={onClose} />
+      )}
+      <Button
+        label={t('quickStart.setLimitsManually')}
+        variant="text"
+        onPress={onSetLimitsManually}
+      />
+    </>
+  );
+
+  return (
+    <FullScreenModal
+      label={t('quickStart.title')}
+      onDismiss={onClose}
+      isScrollable={false}>
+      <IllustratedScreen
+        title={t('quickStart.title')}
+        headerContent={<AddedApps apps={apps} />}
+        figure={<Knight pose="quest" />}
+        footer={footer}>
+        <View
+          role="radiogroup"
+          aria-label={t('quickStart.presetsLabel')}
+          style={styles.presets}>
+          {PRESET_IDS.map(presetId => (
+            <PresetCard
+              key={presetId}
+              presetId={presetId}
+              isSelected={presetId === selectedId}
+              onPress={() => setSelectedId(presetId)}
+            />
+          ))}
+        </View>
+      </IllustratedScreen>
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({presets: {gap: spacing.sm}});

@@ -1,0 +1,76 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppStatusChip} from '../../../entities/Block/ui';
+import type {WatchedApp} from '../../../entities/WatchedApp';
+import {
+  AppIcon,
+  Button,
+  ModalHeader,
+  spacing,
+  useLayout,
+} from '../../../shared/ui';
+
+interface EditorHeaderProps {
+  app: WatchedApp;
+  /** The summary has scrolled away, so the header names the app. */
+  isScrolled: boolean;
+  hasOtherApps: boolean;
+  isCopyDisabled: boolean;
+  onCopy: () => void;
+  onClose: () => void;
+}
+
+export function EditorHeader({
+  app,
+  isScrolled,
+  hasOtherApps,
+  isCopyDisabled,
+  onCopy,
+  onClose,
+}: EditorHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  // The header must keep to one row: a change of height while scrolling would move the form.
+  const {isLargeText, isNarrow} = useLayout();
+
+  if (isScrolled) {
+    return (
+      <ModalHeader
+        title={app.label}
+        onClose={onClose}
+        leading={<AppIcon uri={app.iconUri} label={app.label} size={36} />}
+        trailing={
+          !isLargeText &&
+          !isNarrow && (
+            <View style={styles.status}>
+              <AppStatusChip appId={app.id} />
+            </View>
+          )
+        }
+      />
+    );
+  }
+  return (
+    <ModalHeader
+      title={t('rules.editor.title')}
+      onClose={onClose}
+      trailing={
+        hasOtherApps && (
+          <Button
+            label={t(
+              isLargeText ? 'rules.copy.shortTitle' : 'rules.copy.title',
+            )}
+            aria-label={t('rules.copy.title')}
+            icon="content-copy"
+            variant="text"
+            size="compact"
+            disabled={isCopyDisabled}
+            onPress={onCopy}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({status: {marginHorizontal: spacing.md}});
