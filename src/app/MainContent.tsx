@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Engine} from '../engine';
 import {TabNavigator} from '../navigation';
 import {OnboardingScreen} from '../screens/OnboardingScreen';
+import {StartupScreen} from '../screens/StartupScreen';
 import {useAppSelector} from '../shared/hooks';
 import {useToast} from '../shared/ui';
 
@@ -16,15 +17,17 @@ function useSaveErrorToast({events}: Engine): void {
   }, [events, showToast, t]);
 }
 
-export function MainContent({engine}: {engine: Engine}): ReactElement | null {
-  const loadStatus = useAppSelector(state => state.loadStatus);
+export function MainContent({engine}: {engine: Engine}): ReactElement {
+  const isStartupDone = useAppSelector(
+    state => state.loadStatus === 'ready' && state.unreadableKeys.length === 0,
+  );
   const isOnboardingDone = useAppSelector(
     state => state.settings.onboardingDone,
   );
   useSaveErrorToast(engine);
 
-  if (loadStatus !== 'ready') {
-    return null;
+  if (!isStartupDone) {
+    return <StartupScreen onRetry={() => engine.requestSync()} />;
   }
   return isOnboardingDone ? <TabNavigator /> : <OnboardingScreen />;
 }

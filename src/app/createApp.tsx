@@ -1,5 +1,6 @@
 import type {ComponentType, ReactElement} from 'react';
 import {BlockOverlayScreen} from '../screens/BlockOverlayScreen';
+import {UnexpectedErrorScreen} from '../screens/StartupScreen';
 import type {DeviceServices} from '../shared/device';
 import {DarkTheme} from '../shared/ui';
 import {createCore, type Core} from './createCore';
@@ -11,13 +12,28 @@ export interface App extends Core {
   OverlayRoot: ComponentType;
 }
 
+function renderMainError(restart: () => void): ReactElement {
+  return <UnexpectedErrorScreen onRestart={restart} />;
+}
+
 /** Starts the engine and returns the two React roots. The entry point adds the display provider. */
 export function createApp(device: DeviceServices): App {
   const core = createCore(device);
 
+  function renderOverlayError(restart: () => void): ReactElement {
+    return (
+      <DarkTheme>
+        <UnexpectedErrorScreen
+          onRestart={restart}
+          onNavigateHome={() => device.overlayHost.navigateHome()}
+        />
+      </DarkTheme>
+    );
+  }
+
   function MainRoot(): ReactElement {
     return (
-      <RootProviders core={core}>
+      <RootProviders core={core} renderError={renderMainError}>
         <MainContent engine={core.engine} />
       </RootProviders>
     );
@@ -25,7 +41,7 @@ export function createApp(device: DeviceServices): App {
 
   function OverlayRoot(): ReactElement {
     return (
-      <RootProviders core={core}>
+      <RootProviders core={core} renderError={renderOverlayError}>
         <DarkTheme>
           <BlockOverlayScreen />
         </DarkTheme>

@@ -1,1 +1,4 @@
 export * from './model';
+export {useCancelChange} from './hooks/useCancelChange';
+export {DelaySelector} from './ui/DelaySelector';
+export {EraseDialog} from './ui/EraseDialog';

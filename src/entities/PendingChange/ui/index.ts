@@ -1,2 +1,4 @@
 export * from './ChangePreview';
+export * from './EffectiveTimeCallout';
+export * from './PendingChangeCountdown';
 export * from './useRuleEditSave';

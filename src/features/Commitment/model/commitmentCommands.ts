@@ -9,15 +9,13 @@ import {
   COMMITMENT_DELAYS_HOURS,
   type CommitmentDelayHours,
 } from '../../../entities/Settings';
+import {selectPendingDelayHours} from './selectPendingDelayHours';
 
 function changeDelay(
   state: EngineState,
   delayHours: CommitmentDelayHours,
 ): EngineState {
-  const pending = selectPendingChange(state, 'delayShorten');
-  const isAlreadyPending =
-    pending?.kind === 'delayShorten' &&
-    pending.payload.delayHours === delayHours;
+  const isAlreadyPending = selectPendingDelayHours(state) === delayHours;
   const currentHours = state.settings.commitmentDelayHours;
   if (
     delayHours === currentHours ||
@@ -26,7 +24,10 @@ function changeDelay(
   ) {
     return state;
   }
-  const nextState = cancelChange(state, pending);
+  const nextState = cancelChange(
+    state,
+    selectPendingChange(state, 'delayShorten'),
+  );
   return delayHours > currentHours
     ? {
         ...nextState,

@@ -1,1 +1,3 @@
 export * from './commitmentCommands';
+export * from './matchesConfirmationWord';
+export * from './selectPendingDelayHours';

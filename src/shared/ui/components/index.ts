@@ -7,6 +7,7 @@ export {EmptyState} from './EmptyState';
 export {FieldError} from './FieldError';
 export {FilterChip} from './FilterChip';
 export {FixedWidthDigits} from './FixedWidthDigits';
+export {Footnote} from './Footnote';
 export {HeaderChip} from './HeaderChip';
 export {Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';

@@ -27,4 +27,12 @@ export const permissions = {
     overlay: 'Search for “Display over other apps” or “Appear on top”.',
     enableSwitch: 'Choose Blocker Quests and turn the switch on.',
   },
+  notice: {
+    title: 'Notice if blocking stops',
+    description: 'Optional. One notice when a permission is turned off.',
+    allow: 'Allow',
+    allowed: 'Allowed',
+    requestFailed:
+      'Could not ask. Allow notifications in your phone’s Settings.',
+  },
 } as const;

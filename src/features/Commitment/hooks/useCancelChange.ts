@@ -1,0 +1,34 @@
+import {useCallback, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch} from '../../../shared/hooks';
+import {useToast} from '../../../shared/ui';
+import {cancelPendingChange} from '../model';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/**
+ * Returns a stable `cancelChange`. It ignores the second tap of a double tap, which would land
+ * on the card that moves up and discard that change's wait too.
+ */
+export function useCancelChange(): (changeId: string) => Promise<void> {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const isIgnoringTaps = useRef(false);
+
+  return useCallback(
+    async changeId => {
+      if (isIgnoringTaps.current) {
+        return;
+      }
+      isIgnoringTaps.current = true;
+      setTimeout(() => {
+        isIgnoringTaps.current = false;
+      }, DOUBLE_TAP_INTERVAL_MS);
+      if ((await dispatch(cancelPendingChange(changeId))) === 'applied') {
+        showToast(t('commitment.pending.cancelled'));
+      }
+    },
+    [dispatch, showToast, t],
+  );
+}

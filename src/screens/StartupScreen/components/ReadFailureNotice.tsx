@@ -1,0 +1,45 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Callout} from '../../../shared/ui';
+import {ProblemLayout} from './ProblemLayout';
+
+export function ReadFailureNotice({
+  onRetry,
+}: {
+  onRetry: () => Promise<void>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const [retryStatus, setRetryStatus] = useState<'idle' | 'running' | 'failed'>(
+    'idle',
+  );
+
+  async function retryLoad(): Promise<void> {
+    setRetryStatus('running');
+    await onRetry();
+    // After a successful load this component is no longer mounted.
+    setRetryStatus('failed');
+  }
+
+  return (
+    <ProblemLayout
+      title={t('startup.readFailed.title')}
+      message={t('startup.readFailed.message')}
+      footer={
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          disabled={retryStatus === 'running'}
+          onPress={retryLoad}
+        />
+      }>
+      {retryStatus === 'failed' && (
+        <Callout
+          role="alert"
+          tone="error"
+          icon="alert-circle-outline"
+          title={t('startup.readFailed.retryFailed')}
+        />
+      )}
+    </ProblemLayout>
+  );
+}
