@@ -27,6 +27,8 @@ type KeyboardProps = Pick<
 interface TextFieldProps extends ControlledText, KeyboardProps {
   label: string;
   errorMessage?: string;
+  /** Marks the field when its message is shown elsewhere. */
+  isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +37,7 @@ export function TextField({
   value,
   onChangeText,
   errorMessage,
+  isInvalid = errorMessage !== undefined,
   style,
   ...keyboardProps
 }: TextFieldProps): ReactElement {
@@ -45,9 +48,11 @@ export function TextField({
     <View style={[styles.field, style]}>
       <TextInput
         mode="outlined"
+        // In landscape, Android would replace the screen with a full-screen editor.
+        disableFullscreenUI
         label={label}
         aria-label={label}
-        error={errorMessage !== undefined}
+        error={isInvalid}
         outlineStyle={styles.outline}
         style={styles.input}
         {...keyboardProps}

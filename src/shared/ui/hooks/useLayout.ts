@@ -2,6 +2,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useDisplay} from '../display';
 
 const NARROW_WIDTH = 360;
+const WIDE_WIDTH = 560;
 const LARGE_FONT_SCALE = 1.3;
 
 export interface Layout {
@@ -9,6 +10,8 @@ export interface Layout {
   width: number;
   height: number;
   isLandscape: boolean;
+  /** Landscape with room for two columns, which a split-screen pane lacks. */
+  isWide: boolean;
   isNarrow: boolean;
   isLargeText: boolean;
 }
@@ -20,6 +23,7 @@ export function useLayout(): Layout {
     width,
     height,
     isLandscape: width > height,
+    isWide: width > height && width >= WIDE_WIDTH,
     isNarrow: width < NARROW_WIDTH,
     isLargeText: fontScale >= LARGE_FONT_SCALE,
   };
