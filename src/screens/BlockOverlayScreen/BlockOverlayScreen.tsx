@@ -1,6 +1,35 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StatusBar, View} from 'react-native';
+import {selectOverlayStep} from '../../entities/Block';
+import {TapGuard} from '../../features/Quest';
+import {useAppSelector, useDevice} from '../../shared/hooks';
+import {createStyleHook, useBackHandler} from '../../shared/ui';
+import {CurrentStep} from './components/CurrentStep';
 
 export function BlockOverlayScreen(): ReactElement {
-  return <View />;
+  const styles = useStyles();
+  const {overlayHost} = useDevice();
+  const app = useAppSelector(({overlay, watchedApps}) =>
+    overlay.appId === null ? undefined : watchedApps[overlay.appId],
+  );
+  const step = useAppSelector(state =>
+    app ? selectOverlayStep(state, app.id) : null,
+  );
+  useBackHandler(() => overlayHost.navigateHome());
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      {app && step && (
+        // The key restarts the guard and the entrance at each step.
+        <TapGuard key={`${app.id}/${step}`} style={styles.screen}>
+          <CurrentStep app={app} step={step} />
+        </TapGuard>
+      )}
+    </View>
+  );
 }
+
+const useStyles = createStyleHook(({colors}) => ({
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+}));

@@ -1,1 +1,40 @@
-export const quest = {} as const;
+export const quest = {
+  titles: {riddle: 'Riddle', memory: 'Memory', arithmetic: 'Arithmetic'},
+  attemptsLeft_one: '{{count}} attempt left',
+  attemptsLeft_other: '{{count}} attempts left',
+  answerLabel: 'Your answer',
+  submit: 'Answer',
+  wrongAnswer: 'Not quite. Try again.',
+  emptyAnswer: 'Enter an answer first.',
+  arithmetic: {
+    expression: '{{first}} {{operator}} {{second}} + {{third}}',
+    enteredAnswer: 'Your answer: {{answer}}',
+    deleteDigit: 'Delete',
+  },
+  memory: {
+    watch: 'Watch the order, then tap it back.',
+    watchAgain: 'Not quite. Watch it again.',
+    repeat: 'Your turn. Tap them in order.',
+    progress: '{{position}} of {{length}}',
+    symbols: {
+      crown: 'Crown',
+      sword: 'Sword',
+      moon: 'Moon',
+      key: 'Key',
+      flame: 'Flame',
+      bell: 'Bell',
+      feather: 'Feather',
+      tower: 'Tower',
+      leaf: 'Leaf',
+    },
+  },
+  duration: {
+    title: 'Well solved.',
+    question: 'How long shall I lock {{app}}?',
+    label: 'Lock duration',
+    midnight: 'Until midnight',
+    until: 'until {{time}}',
+    choose: 'Choose how long',
+    confirm: 'Lock until {{time}}',
+  },
+} as const;

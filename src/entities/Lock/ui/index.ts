@@ -1,0 +1,4 @@
+export * from './formatLockCause';
+export * from './formatUpcomingTime';
+export * from './LockCountdown';
+export * from './OutlastingNotice';

@@ -1,0 +1,3 @@
+export * from './AttemptsLeft';
+export * from './memorySymbols';
+export * from './SymbolSequence';

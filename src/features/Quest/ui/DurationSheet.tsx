@@ -1,0 +1,91 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
+import {OutlastingNotice} from '../../../entities/Lock/ui';
+import {useNow, useTimeFormat} from '../../../entities/Time/ui';
+import type {WatchedApp} from '../../../entities/WatchedApp';
+import {useAppDispatch, useDevice} from '../../../shared/hooks';
+import {formatDuration, MINUTE_MS} from '../../../shared/lib/time';
+import {Button, DurationPicker, Sheet, spacing, Text} from '../../../shared/ui';
+import {chooseLockDuration, QUEST_LOCK_DURATIONS} from '../model';
+import {TapGuard} from './TapGuard';
+
+export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {haptics} = useDevice();
+  const {calendar, formatTime} = useTimeFormat();
+  // The wall clock's minutes do not start with those of the elapsed time, so this ticks each second.
+  const nowAt = useNow();
+  const [duration, setDuration] = useState<LockDuration | null>(null);
+  const endsAt = duration && getLockEndAt(duration, nowAt, calendar);
+
+  const options = QUEST_LOCK_DURATIONS.map(value => ({
+    value,
+    title:
+      value === 'midnight'
+        ? t('quest.duration.midnight')
+        : formatDuration(value * MINUTE_MS),
+    caption: t('quest.duration.until', {
+      time: formatTime(getLockEndAt(value, nowAt, calendar)),
+    }),
+  }));
+
+  function selectDuration(value: LockDuration): void {
+    haptics.triggerFeedback('selection');
+    setDuration(value);
+  }
+
+  return (
+    <Sheet
+      title={t('quest.duration.title')}
+      hasBackdrop={false}
+      header={
+        <View style={styles.header}>
+          <Text role="heading" variant="headlineMedium" align="center">
+            {t('quest.duration.title')}
+          </Text>
+          <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
+            {t('quest.duration.question', {app: app.label})}
+          </Text>
+        </View>
+      }
+      footer={
+        <>
+          {endsAt !== null && (
+            <OutlastingNotice appId={app.id} endsAt={endsAt} />
+          )}
+          <Button
+            variant="reward"
+            icon="lock"
+            label={
+              endsAt === null
+                ? t('quest.duration.choose')
+                : t('quest.duration.confirm', {time: formatTime(endsAt)})
+            }
+            disabled={duration === null}
+            onPress={() => duration && dispatch(chooseLockDuration(duration))}
+          />
+        </>
+      }>
+      <TapGuard style={styles.options}>
+        <DurationPicker
+          tone="reward"
+          label={t('quest.duration.label')}
+          options={options}
+          value={duration}
+          onChange={selectDuration}
+        />
+        <Text color="onSurfaceVariant" align="center">
+          {t('overlay.leaving.shortLock')}
+        </Text>
+      </TapGuard>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.xs},
+  options: {gap: spacing.md, marginBottom: -spacing.md},
+});

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {WatchedApp} from '../../../entities/WatchedApp';
+import {DurationSheet} from '../../../features/Quest';
+import {useLayout} from '../../../shared/ui';
+import {GateScene} from './GateScene';
+
+/** What the sheet covers at the default text size, without the bottom inset. */
+const SHEET_HEIGHT = 448;
+
+export function DurationStep({app}: {app: WatchedApp}): ReactElement {
+  const {height, isWide} = useLayout();
+  const insets = useSafeAreaInsets();
+  const sceneHeight = isWide
+    ? height
+    : Math.max(0, height - insets.bottom - SHEET_HEIGHT);
+
+  return (
+    <>
+      <View style={{height: sceneHeight}}>
+        <GateScene pose="salute" />
+      </View>
+      <DurationSheet app={app} />
+    </>
+  );
+}
