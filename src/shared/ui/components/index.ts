@@ -30,6 +30,7 @@ export {CheckboxMark, RadioMark} from './SelectionMarks';
 export {Skeleton} from './Skeleton';
 export {StatusChip} from './StatusChip';
 export {Switch} from './Switch';
+export * from './TapGuard';
 export {Text, type TextProps} from './Text';
 export {TextField} from './TextField';
 export {useToast} from './Toast';

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ interface IllustratedScreenProps extends IllustratedHeaderProps {
   padding?: number;
   /** Between the panel's children, in dp. */
   gap?: number;
+  scrollRef?: Ref<Animated.ScrollView>;
 }
 
 /** An illustrated header and a rounded panel that scroll together. */
@@ -29,6 +30,7 @@ export function IllustratedScreen({
   footer,
   padding = spacing.lg,
   gap = spacing.md,
+  scrollRef,
   ...header
 }: IllustratedScreenProps): ReactElement {
   const styles = useStyles();
@@ -46,6 +48,7 @@ export function IllustratedScreen({
   return (
     <View style={styles.screen}>
       <Animated.ScrollView
+        ref={scrollRef}
         contentContainerStyle={styles.scrollContent}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
