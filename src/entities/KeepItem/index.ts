@@ -1,2 +1,3 @@
 export * from './model/catalog';
 export * from './model/inventory';
+export * from './model/sections';

@@ -1,1 +1,4 @@
+export * from './EquippedHallScene';
 export * from './EquippedKnight';
+export * from './getItemName';
+export * from './ItemTile';

@@ -1,1 +1,3 @@
+export * from './GoldBalanceChip';
+export * from './GoldPrice';
 export * from './GoldTodayChip';
