@@ -20,7 +20,11 @@ export function createNativeError(code: string, message: string) {
 }
 
 export const nativeUsageSource = {
+  listLaunchableApps: jest.fn(),
   getForegroundEvents: jest.fn(),
+  hasUsageAccess: jest.fn(),
+  hasOverlay: jest.fn(),
+  readDeviceStatus: jest.fn(),
   setPollInterval: jest.fn(),
   onDeviceChanged: createEventEmitter(),
 };
@@ -28,6 +32,7 @@ export const nativeUsageSource = {
 export const nativeOverlayHost = {
   showBlockOverlay: jest.fn(),
   openStandaloneOverlay: jest.fn(),
+  hideCoverWindow: jest.fn(),
   hideBlockOverlay: jest.fn(),
   readOverlayStatus: jest.fn(),
   onOverlayChanged: createEventEmitter(),
@@ -36,11 +41,16 @@ export const nativeOverlayHost = {
 export const nativeScheduler = {
   scheduleTimer: jest.fn(),
   cancelTimer: jest.fn(),
+  cancelMaintenanceTask: jest.fn(),
   claimMaintenanceTask: jest.fn(),
   finishMaintenanceTask: jest.fn(),
+  stopMonitoring: jest.fn(),
+  isMonitoring: jest.fn(),
   onTimerFired: createEventEmitter(),
   onMaintenanceTaskStarted: createEventEmitter(),
 };
+
+export const nativeClock = {readClock: jest.fn(), getUtcOffsetMin: jest.fn()};
 
 export const nativeNotifee = {
   addListener: jest.fn(),
@@ -51,7 +61,7 @@ export const nativeNotifee = {
   openNotificationSettings: jest.fn(),
 };
 
-export const nativeStorage = {multiGet: jest.fn(), multiSet: jest.fn(), multiRemove: jest.fn()};
+export const nativeStorage = {getAllKeys: jest.fn(), multiGet: jest.fn(), multiSet: jest.fn(), multiRemove: jest.fn()};
 export const nativeTimePicker = {open: jest.fn()};
 export const nativeHaptics = {trigger: jest.fn()};
 
@@ -59,6 +69,7 @@ const fakeModules = {
   UsageSource: nativeUsageSource,
   OverlayHost: nativeOverlayHost,
   Scheduler: nativeScheduler,
+  Clock: nativeClock,
   NotifeeApiModule: nativeNotifee,
   RNCAsyncStorage: nativeStorage,
   RNCTimePicker: nativeTimePicker,
