@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {memo, useSyncExternalStore, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   getVisibleActivity,
@@ -8,6 +8,13 @@ import {
 import {PhoneDisplayProvider} from '../../src/shared/ui/display';
 
 const styles = StyleSheet.create({hidden: {display: 'none'}});
+
+// Memoised: on a phone, a change of the device's state does not render the root again.
+const Activity = memo(({Root}: {Root: ComponentType}) => (
+  <PhoneDisplayProvider>
+    <Root />
+  </PhoneDisplayProvider>
+));
 
 /** The app's two roots, as Android shows them. Queries skip the main root while it is hidden. */
 export function PhoneRoots({harness}: {harness: PhoneHarness}) {
@@ -23,16 +30,10 @@ export function PhoneRoots({harness}: {harness: PhoneHarness}) {
         <View
           key={state.processId}
           style={activity !== 'main' && styles.hidden}>
-          <PhoneDisplayProvider>
-            <MainRoot />
-          </PhoneDisplayProvider>
+          <Activity Root={MainRoot} />
         </View>
       )}
-      {activity === 'overlay' && (
-        <PhoneDisplayProvider>
-          <OverlayRoot />
-        </PhoneDisplayProvider>
-      )}
+      {activity === 'overlay' && <Activity Root={OverlayRoot} />}
     </View>
   );
 }

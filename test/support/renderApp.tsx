@@ -112,7 +112,7 @@ async function advanceTimers(
     const stepMs = Math.min(remainingMs, TIMER_STEP_MS);
     await act(async () => {
       await runDeviceStep(stepMs);
-      await jest.advanceTimersByTimeAsync(stepMs);
+      jest.advanceTimersByTime(stepMs);
     });
   }
 }

@@ -3,6 +3,7 @@ import {installAccessibility} from './accessibility';
 import {installAnimated} from './animated';
 import {installAppState} from './appState';
 import {installBackHandler} from './backHandler';
+import {installFindNodeHandle} from './findNodeHandle';
 import {installStatusBar} from './statusBar';
 import {installTypography} from './typography';
 
@@ -11,6 +12,7 @@ installAccessibility();
 installAnimated();
 installAppState();
 installBackHandler();
+installFindNodeHandle();
 installStatusBar();
 installTypography();
 // The bottom sheet's text field calls it on blur.
