@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
 import {AppPickerSheet} from '../../../features/AppSelection';
+import {HistoryModal} from '../../../features/History';
 import {LockNowSheet} from '../../../features/LockNow';
-import {type ModalRoute} from '../lib/modalRoute';
+import {QuickStartModal} from '../../../features/QuickStart';
+import {RuleEditorModal} from '../../../features/RuleEditing';
+import {getManualSetupRoute, type ModalRoute} from '../lib/modalRoute';
 
 interface AppsModalProps {
   route: ModalRoute;
@@ -9,10 +12,7 @@ interface AppsModalProps {
   onNavigate: (route: ModalRoute | null) => void;
 }
 
-export function AppsModal({
-  route,
-  onNavigate,
-}: AppsModalProps): ReactElement | null {
+export function AppsModal({route, onNavigate}: AppsModalProps): ReactElement {
   const closeModal = (): void => onNavigate(null);
 
   switch (route.name) {
@@ -23,9 +23,21 @@ export function AppsModal({
           onClose={closeModal}
         />
       );
+    case 'quickStart':
+      return (
+        <QuickStartModal
+          appIds={route.appIds}
+          onSetLimitsManually={() =>
+            onNavigate(getManualSetupRoute(route.appIds))
+          }
+          onClose={closeModal}
+        />
+      );
+    case 'ruleEditor':
+      return <RuleEditorModal appId={route.appId} onClose={closeModal} />;
     case 'lockNow':
       return <LockNowSheet onClose={closeModal} />;
-    default:
-      return null;
+    case 'history':
+      return <HistoryModal onClose={closeModal} />;
   }
 }
