@@ -21,7 +21,7 @@ interface DurationPickerProps<Value> {
   tone?: 'primary' | 'reward';
 }
 
-/** Two columns, or one with large text. An odd last option spans the row. */
+/** Two columns, one with large text, and as many as fit in landscape. An odd last option spans the row. */
 export function DurationPicker<Value extends string | number>({
   label,
   options,
@@ -31,7 +31,7 @@ export function DurationPicker<Value extends string | number>({
 }: DurationPickerProps<Value>): ReactElement {
   const {colors} = useAppTheme();
   const styles = useStyles();
-  const {isLargeText} = useLayout();
+  const {isLargeText, isWide} = useLayout();
   const {accent, container} = tones[tone];
   const selectedStyle = {
     borderColor: colors[accent],
@@ -51,6 +51,7 @@ export function DurationPicker<Value extends string | number>({
             style={[
               styles.option,
               isLargeText && styles.fullWidth,
+              isWide && styles.contentWidth,
               isSelected && [styles.selected, selectedStyle],
             ]}>
             <Text variant={tone === 'reward' ? 'titleLarge' : 'titleMedium'}>
@@ -86,6 +87,7 @@ const useStyles = createStyleHook(({colors, spacing, radii, dark}) => ({
     backgroundColor: dark ? colors.surfaceVariant : colors.surface,
   },
   fullWidth: {flexBasis: '100%'},
+  contentWidth: {flexBasis: 'auto'},
   selected: {
     borderWidth: 2,
     paddingHorizontal: spacing.lg - 2,
