@@ -3,7 +3,11 @@ import {StatusBar, View} from 'react-native';
 import {selectOverlayStep} from '../../entities/Block';
 import {TapGuard} from '../../features/Quest';
 import {useAppSelector, useDevice} from '../../shared/hooks';
-import {createStyleHook, useBackHandler} from '../../shared/ui';
+import {
+  createStyleHook,
+  KeyboardSafeView,
+  useBackHandler,
+} from '../../shared/ui';
 import {CurrentStep} from './components/CurrentStep';
 
 export function BlockOverlayScreen(): ReactElement {
@@ -20,12 +24,14 @@ export function BlockOverlayScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      {app && step && (
-        // The key restarts the guard and the entrance at each step.
-        <TapGuard key={`${app.id}/${step}`} style={styles.screen}>
-          <CurrentStep app={app} step={step} />
-        </TapGuard>
-      )}
+      <KeyboardSafeView>
+        {app && step && (
+          // The key restarts the guard and the entrance at each step.
+          <TapGuard key={`${app.id}/${step}`} style={styles.screen}>
+            <CurrentStep app={app} step={step} />
+          </TapGuard>
+        )}
+      </KeyboardSafeView>
     </View>
   );
 }

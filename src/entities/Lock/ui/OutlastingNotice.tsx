@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../../shared/hooks';
 import type {ElapsedTime} from '../../../shared/lib/time';
 import {Callout} from '../../../shared/ui';
-import {shallowEqual} from 'react-redux';
 import {getOutlastingReason} from '../../Block';
 import {useTimeFormat} from '../../Time/ui';
 import {formatUpcomingTime} from './formatUpcomingTime';
@@ -11,12 +12,14 @@ import {formatUpcomingTime} from './formatUpcomingTime';
 interface OutlastingNoticeProps {
   appId: string;
   endsAt: ElapsedTime;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders only when the daily cap or a curfew will still block the app at `endsAt`. */
 export function OutlastingNotice({
   appId,
   endsAt,
+  style,
 }: OutlastingNoticeProps): ReactElement | null {
   const {t} = useTranslation();
   const localEndTime = useTimeFormat().calendar.toLocalTime(endsAt);
@@ -37,6 +40,7 @@ export function OutlastingNotice({
     return (
       <Callout
         aria-live="polite"
+        style={style}
         tone="primary"
         icon="timer-sand"
         title={t('overlay.outlasting.daily')}
@@ -46,6 +50,7 @@ export function OutlastingNotice({
   return (
     <Callout
       aria-live="polite"
+      style={style}
       tone="curfew"
       icon="moon-waning-crescent"
       title={

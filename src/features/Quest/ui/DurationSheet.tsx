@@ -7,7 +7,14 @@ import {useNow, useTimeFormat} from '../../../entities/Time/ui';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {useAppDispatch, useDevice} from '../../../shared/hooks';
 import {formatDuration, MINUTE_MS} from '../../../shared/lib/time';
-import {Button, DurationPicker, Sheet, spacing, Text} from '../../../shared/ui';
+import {
+  Button,
+  DurationPicker,
+  Sheet,
+  spacing,
+  Text,
+  useLayout,
+} from '../../../shared/ui';
 import {chooseLockDuration, QUEST_LOCK_DURATIONS} from '../model';
 import {TapGuard} from './TapGuard';
 
@@ -15,6 +22,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {haptics} = useDevice();
+  const {isWide} = useLayout();
   const {calendar, formatTime} = useTimeFormat();
   // The wall clock's minutes do not start with those of the elapsed time, so this ticks each second.
   const nowAt = useNow();
@@ -37,28 +45,40 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
     setDuration(value);
   }
 
+  const leavingLine = (
+    <Text color="onSurfaceVariant" align="center">
+      {t('overlay.leaving.shortLock')}
+    </Text>
+  );
+
   return (
     <Sheet
       title={t('quest.duration.title')}
       hasBackdrop={false}
       header={
-        <View style={styles.header}>
+        <View style={[styles.header, isWide && styles.wideHeader]}>
           <Text role="heading" variant="headlineMedium" align="center">
             {t('quest.duration.title')}
           </Text>
           <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
             {t('quest.duration.question', {app: app.label})}
           </Text>
+          {isWide && leavingLine}
         </View>
       }
       footer={
-        <>
+        <View style={[styles.footer, isWide && styles.wideFooter]}>
           {endsAt !== null && (
-            <OutlastingNotice appId={app.id} endsAt={endsAt} />
+            <OutlastingNotice
+              appId={app.id}
+              endsAt={endsAt}
+              style={isWide && styles.column}
+            />
           )}
           <Button
             variant="reward"
             icon="lock"
+            style={isWide && styles.column}
             label={
               endsAt === null
                 ? t('quest.duration.choose')
@@ -67,7 +87,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
             disabled={duration === null}
             onPress={() => duration && dispatch(chooseLockDuration(duration))}
           />
-        </>
+        </View>
       }>
       <TapGuard style={styles.options}>
         <DurationPicker
@@ -77,9 +97,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
           value={duration}
           onChange={selectDuration}
         />
-        <Text color="onSurfaceVariant" align="center">
-          {t('overlay.leaving.shortLock')}
-        </Text>
+        {!isWide && leavingLine}
       </TapGuard>
     </Sheet>
   );
@@ -87,5 +105,15 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
 
 const styles = StyleSheet.create({
   header: {gap: spacing.xs},
+  wideHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  footer: {gap: spacing.sm},
+  wideFooter: {flexDirection: 'row'},
+  column: {flex: 1},
   options: {gap: spacing.md, marginBottom: -spacing.md},
 });

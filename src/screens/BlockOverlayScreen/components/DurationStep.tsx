@@ -7,7 +7,7 @@ import {useLayout} from '../../../shared/ui';
 import {GateScene} from './GateScene';
 
 /** What the sheet covers at the default text size, without the bottom inset. */
-const SHEET_HEIGHT = 448;
+const SHEET_HEIGHT = 440;
 
 export function DurationStep({app}: {app: WatchedApp}): ReactElement {
   const {height, isWide} = useLayout();
@@ -19,7 +19,7 @@ export function DurationStep({app}: {app: WatchedApp}): ReactElement {
   return (
     <>
       <View style={{height: sceneHeight}}>
-        <GateScene pose="salute" />
+        <GateScene pose="salute" isCropped />
       </View>
       <DurationSheet app={app} />
     </>

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
@@ -47,7 +48,9 @@ export function LimitReachedStep({
             <Icon name="moon-waning-crescent" size={16} color="curfew" />
           )}
           {chipDetail !== null && !isLargeText && (
-            <Text color={isCurfew ? 'onCurfewContainer' : 'onSurfaceVariant'}>
+            <Text
+              color={isCurfew ? 'onCurfewContainer' : 'onSurfaceVariant'}
+              style={styles.chipDetail}>
               {chipDetail}
             </Text>
           )}
@@ -64,3 +67,5 @@ export function LimitReachedStep({
     </SceneLayout>
   );
 }
+
+const styles = StyleSheet.create({chipDetail: {flexShrink: 0}});

@@ -41,6 +41,7 @@ export function MemoryStep(props: QuestStepProps<MemoryQuest>): ReactElement {
   const isRetry =
     !state.isAcceptingInput && (state.isWrong || props.failedAttemptCount > 0);
   const watchKey = isRetry ? 'quest.memory.watchAgain' : 'quest.memory.watch';
+  const watchColor = isRetry ? 'error' : 'onSurfaceVariant';
   const progress = (
     <MemoryProgress
       completedCount={state.completedCount}
@@ -56,17 +57,12 @@ export function MemoryStep(props: QuestStepProps<MemoryQuest>): ReactElement {
         <>
           <Text
             variant="bodyLarge"
-            color={
-              isRetry
-                ? 'error'
-                : state.isAcceptingInput
-                  ? 'onSurface'
-                  : 'onSurfaceVariant'
-            }
+            color={state.isAcceptingInput ? 'onSurface' : watchColor}
+            align={isWide ? 'center' : 'left'}
             aria-live="polite">
             {t(state.isAcceptingInput ? 'quest.memory.repeat' : watchKey)}
           </Text>
-          {isWide && <View style={styles.sideProgress}>{progress}</View>}
+          {isWide && progress}
         </>
       }
       controls={
@@ -81,5 +77,4 @@ export function MemoryStep(props: QuestStepProps<MemoryQuest>): ReactElement {
 
 const styles = StyleSheet.create({
   controls: {gap: spacing.xl, paddingTop: spacing.xs},
-  sideProgress: {alignItems: 'flex-start'},
 });

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type ViewStyle} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Quest} from '../../../entities/Quest';
@@ -8,7 +8,6 @@ import {AttemptsLeft} from '../../../entities/Quest/ui';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {
   createStyleHook,
-  KeyboardSafeView,
   SectionHeader,
   spacing,
   useLayout,
@@ -40,12 +39,14 @@ interface QuestLayoutProps extends QuestStepProps<Quest> {
 function QuestHeading({
   quest,
   failedAttemptCount,
-}: QuestStepProps<Quest>): ReactElement {
+  style,
+}: QuestStepProps<Quest> & {style?: ViewStyle}): ReactElement {
   const {t} = useTranslation();
   return (
     <SectionHeader
       title={t(`quest.titles.${quest.type}`)}
       variant="titleLarge"
+      style={style}
       trailing={<AttemptsLeft failedAttemptCount={failedAttemptCount} />}
     />
   );
@@ -119,7 +120,13 @@ function SplitLayout({
               keyboardShouldPersistTaps="always"
               style={styles.fill}
               contentContainerStyle={styles.columnContent}>
-              {!hasTextInput && <QuestHeading {...stepProps} />}
+              {hasTextInput ? (
+                <View style={styles.fill}>
+                  <Knight pose="quest" />
+                </View>
+              ) : (
+                <QuestHeading {...stepProps} style={styles.centeredHeading} />
+              )}
               {prompt}
             </ScrollView>
           </View>
@@ -145,11 +152,7 @@ function SplitLayout({
 /** The knight above a panel in portrait. In landscape, the prompt on the left and the controls on the right. */
 export function QuestLayout(props: QuestLayoutProps): ReactElement {
   const {isWide} = useLayout();
-  return (
-    <KeyboardSafeView>
-      {isWide ? <SplitLayout {...props} /> : <StackedLayout {...props} />}
-    </KeyboardSafeView>
-  );
+  return isWide ? <SplitLayout {...props} /> : <StackedLayout {...props} />;
 }
 
 const useStyles = createStyleHook(({colors, radii}) => ({
@@ -185,6 +188,11 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     alignSelf: 'center',
   },
   columnContent: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
+  centeredHeading: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    gap: spacing.xs,
+  },
   controlsColumn: {flexGrow: 0},
   controlsContent: {padding: spacing.sm},
 }));
