@@ -188,6 +188,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'duration',
+    isTransient: true,
     isMain: true,
     setup: createSetup({sittingLimitMin: 15}),
     async arrange(preview) {
@@ -197,6 +198,7 @@ export const states: ScreenState[] = [
   },
   {
     name: 'duration-outlasted',
+    isTransient: true,
     isMain: true,
     setup: {
       ...createSetup(NIGHT_CURFEW, '2027-01-12T23:00:00'),

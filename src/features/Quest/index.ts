@@ -8,4 +8,3 @@ export * from './ui/MemoryGrid';
 export * from './ui/MemoryProgress';
 export * from './ui/RiddleCard';
 export * from './ui/ShakeView';
-export * from './ui/TapGuard';

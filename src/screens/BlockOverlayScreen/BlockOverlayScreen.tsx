@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StatusBar, View} from 'react-native';
 import {selectOverlayStep} from '../../entities/Block';
-import {TapGuard} from '../../features/Quest';
 import {useAppSelector, useDevice} from '../../shared/hooks';
 import {
   createStyleHook,
   KeyboardSafeView,
+  TapGuard,
   useBackHandler,
 } from '../../shared/ui';
 import {CurrentStep} from './components/CurrentStep';

@@ -12,11 +12,11 @@ import {
   DurationPicker,
   Sheet,
   spacing,
+  TapGuard,
   Text,
   useLayout,
 } from '../../../shared/ui';
 import {chooseLockDuration, QUEST_LOCK_DURATIONS} from '../model';
-import {TapGuard} from './TapGuard';
 
 export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
   const {t} = useTranslation();
