@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {DurationSheet} from '../../../features/Quest';
 import {useLayout} from '../../../shared/ui';
+import {NightBackdrop} from '../../../shared/ui/art';
 import {GateScene} from './GateScene';
 
 /** What the sheet covers at the default text size, without the bottom inset. */
@@ -12,15 +13,18 @@ const SHEET_HEIGHT = 440;
 export function DurationStep({app}: {app: WatchedApp}): ReactElement {
   const {height, isWide} = useLayout();
   const insets = useSafeAreaInsets();
-  const sceneHeight = isWide
-    ? height
-    : Math.max(0, height - insets.bottom - SHEET_HEIGHT);
+  const sceneHeight = Math.max(0, height - insets.bottom - SHEET_HEIGHT);
 
   return (
     <>
-      <View style={{height: sceneHeight}}>
-        <GateScene pose="salute" isCropped />
-      </View>
+      {/* In landscape the sheet would hide the knight. */}
+      {isWide ? (
+        <NightBackdrop />
+      ) : (
+        <View style={{height: sceneHeight}}>
+          <GateScene pose="salute" isCropped />
+        </View>
+      )}
       <DurationSheet app={app} />
     </>
   );
