@@ -35,7 +35,7 @@ export function TabBarItem({
 }: TabBarItemProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isLandscape} = useLayout();
+  const {isWide} = useLayout();
   const hasBadge = pendingChangeCount > 0;
   const timing = {duration: motion.durationMs.medium};
   const indicatorStyle = useAnimatedStyle(() => ({
@@ -53,8 +53,8 @@ export function TabBarItem({
           : title
       }
       onPress={onPress}
-      style={[styles.item, isLandscape && styles.landscapeItem]}>
-      <View style={styles.iconFrame}>
+      style={[styles.item, isWide && styles.wideItem]}>
+      <View style={[styles.iconFrame, isWide && styles.wideIconFrame]}>
         <Animated.View style={[styles.indicator, indicatorStyle]} />
         <View>
           <Icon
@@ -63,7 +63,7 @@ export function TabBarItem({
           />
         </View>
         {hasBadge && (
-          <View style={styles.badge}>
+          <View style={[styles.badge, isWide && styles.wideBadge]}>
             <Text
               variant="labelMedium"
               color="onPrimary"
@@ -94,8 +94,9 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
     paddingBottom: spacing.xs,
     borderRadius: radii.card,
   },
-  landscapeItem: {
+  wideItem: {
     flexDirection: 'row',
+    gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingBottom: spacing.sm,
   },
@@ -105,6 +106,7 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
     width: 64,
     height: 32,
   },
+  wideIconFrame: {width: 52},
   indicator: {
     position: 'absolute',
     inset: 0,
@@ -126,4 +128,5 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
     borderRadius: radii.full,
     backgroundColor: colors.primary,
   },
+  wideBadge: {right: -spacing.xs},
 }));

@@ -65,7 +65,7 @@ describe('a longer delay', () => {
     await phone.press(screen.getByRole('button', {name: 'Lengthen'}));
 
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
-    expect(screen.getByText('Lengthen the delay to 7 days?')).toBeOnTheScreen();
+    expect(screen.getByText('Lengthen to 7 days?')).toBeOnTheScreen();
   });
 });
 

@@ -48,6 +48,17 @@ describe('the status', () => {
 
     expect(screen.getByText('Blocking is running')).toBeOnTheScreen();
   });
+
+  it('is not polled while another tab is open', async () => {
+    const phone = await renderTab('Settings', {watchedApps});
+    await phone.press(screen.getByRole('tab', {name: 'Oath'}));
+    const {scheduler} = phone.harness.app.engine.device;
+    const isMonitoring = jest.spyOn(scheduler, 'isMonitoring');
+
+    await phone.advanceTime(3000);
+
+    expect(isMonitoring).not.toHaveBeenCalled();
+  });
 });
 
 describe('the permissions', () => {

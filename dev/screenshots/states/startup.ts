@@ -36,7 +36,7 @@ export const states: ScreenState[] = [
     name: 'unreadable-data',
     isMain: true,
     setup: {storageItems: {rules: '{"version":1,"da', wallet: '[]'}},
-    arrange: ({app}) => app.getByText('Some data could not be read').waitFor(),
+    arrange: ({app}) => app.getByText('Some data was lost').waitFor(),
   },
   {
     name: 'newer-version',

@@ -2,6 +2,9 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../shared/ui';
 
 export const styles = StyleSheet.create({
-  compactCard: {paddingVertical: spacing.sm},
-  compactRow: {minHeight: 36, paddingVertical: 6},
+  compactRow: {
+    minHeight: 36,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
+  },
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, useBackHandler} from '../../shared/ui';
-import {ProblemLayout} from './components/ProblemLayout';
+import {IllustratedPage, Knight} from '../../shared/ui/art';
 
 interface UnexpectedErrorScreenProps {
   onRestart: () => void;
@@ -16,7 +16,8 @@ export function UnexpectedErrorScreen({
   const {t} = useTranslation();
   useBackHandler(onNavigateHome);
   return (
-    <ProblemLayout
+    <IllustratedPage
+      figure={<Knight pose="rest" />}
       title={t('startup.unexpectedError.title')}
       message={t('startup.unexpectedError.message')}
       footer={

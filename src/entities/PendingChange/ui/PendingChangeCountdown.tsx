@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {SECOND_MS, formatCoarseDuration} from '../../../shared/lib/time';
+import {
+  HOUR_MS,
+  SECOND_MS,
+  formatCoarseDuration,
+} from '../../../shared/lib/time';
 import {ProgressRing, Text, useLayout} from '../../../shared/ui';
 import {useNow} from '../../Time/ui';
 import type {PendingChange} from '../model/pendingChange';
@@ -21,6 +25,8 @@ export function PendingChangeCountdown({
   const {isLargeText} = useLayout();
   const remainingMs = change.effectiveAt - useNow(REFRESH_PERIOD_MS);
   const duration = formatCoarseDuration(remainingMs);
+  // "45 min" is too wide for the ring in the title font.
+  const showsMinutes = remainingMs < HOUR_MS;
 
   return (
     <View
@@ -33,7 +39,7 @@ export function PendingChangeCountdown({
         color="reward"
         progress={remainingMs / (change.effectiveAt - change.createdAt)}>
         <Text
-          variant={duration.length > 5 ? 'labelLarge' : 'titleMedium'}
+          variant={showsMinutes ? 'labelLarge' : 'titleMedium'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {duration}
         </Text>

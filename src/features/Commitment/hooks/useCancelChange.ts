@@ -1,10 +1,8 @@
 import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../../shared/hooks';
-import {useToast} from '../../../shared/ui';
+import {TAP_GUARD_MS, useToast} from '../../../shared/ui';
 import {cancelPendingChange} from '../model';
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * Returns a stable `cancelChange`. It ignores the second tap of a double tap, which would land
@@ -24,7 +22,7 @@ export function useCancelChange(): (changeId: string) => Promise<void> {
       isIgnoringTaps.current = true;
       setTimeout(() => {
         isIgnoringTaps.current = false;
-      }, DOUBLE_TAP_INTERVAL_MS);
+      }, TAP_GUARD_MS);
       if ((await dispatch(cancelPendingChange(changeId))) === 'applied') {
         showToast(t('commitment.pending.cancelled'));
       }

@@ -15,7 +15,7 @@ export function BatteryGuidanceDialog({
 
   return (
     <ConfirmDialog
-      icon="battery-heart-outline"
+      icon="battery-heart-variant"
       title={t('settings.battery.title')}
       message={t('settings.battery.message')}
       confirmLabel={t('permissions.openSettings')}

@@ -43,7 +43,7 @@ export function PermissionSection(): ReactElement {
       <NoticePermissionRow />
       <ListRow
         hasDivider
-        icon="battery-heart-outline"
+        icon="battery-heart-variant"
         title={t('settings.battery.title')}
         onPress={() => setIsGuidanceOpen(true)}
       />

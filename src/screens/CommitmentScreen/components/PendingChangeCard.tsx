@@ -27,7 +27,7 @@ export const PendingChangeCard = memo(
   ({change, onCancel}: PendingChangeCardProps): ReactElement => {
     const {t} = useTranslation();
     const styles = useStyles();
-    const {isLargeText, isLandscape} = useLayout();
+    const {isLargeText, isWide} = useLayout();
     const {formatDateTime} = useTimeFormat();
     const {subject, field, from, to, detail} = useAppSelector(
       state => describeChange(state, change),
@@ -35,7 +35,7 @@ export const PendingChangeCard = memo(
     );
     const isCurfewChange =
       change.kind === 'ruleLoosen' && change.payload.field === 'curfews';
-    const isStacked = isLargeText && !isLandscape;
+    const isStacked = isLargeText && !isWide;
 
     return (
       <Card padding={0}>

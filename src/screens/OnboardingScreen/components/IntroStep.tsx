@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, Footnote, IconTile, Text, spacing} from '../../../shared/ui';
-import {KnightWithPets} from '../../../shared/ui/art';
-import {StepLayout} from './StepLayout';
+import {IllustratedPage, KnightWithPets} from '../../../shared/ui/art';
+import {StepIndicator} from './StepIndicator';
 
 const POINTS = [
   {key: 'block', icon: 'shield-sword', tone: 'primary'},
@@ -18,8 +18,8 @@ export function IntroStep({
 }): ReactElement {
   const {t} = useTranslation();
   return (
-    <StepLayout
-      stepNumber={1}
+    <IllustratedPage
+      headerContent={<StepIndicator stepNumber={1} />}
       figure={<KnightWithPets />}
       title={t('onboarding.intro.title')}
       footer={
@@ -41,7 +41,7 @@ export function IntroStep({
           </View>
         </View>
       ))}
-    </StepLayout>
+    </IllustratedPage>
   );
 }
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PermissionStatusChip} from '../../../features/Permissions';
 import {useAppSelector} from '../../../shared/hooks';
-import {Card, ListRow} from '../../../shared/ui';
+import {Card, ListRow, spacing} from '../../../shared/ui';
 import {OverlayPermissionArt} from '../../../shared/ui/art';
 import {styles} from '../styles';
 import {PermissionStep} from './PermissionStep';
@@ -20,7 +20,7 @@ export function OverlayStep({
       permission="overlay"
       figure={<OverlayPermissionArt />}
       onContinue={onContinue}>
-      <Card padding={0} style={styles.compactCard}>
+      <Card padding={spacing.sm}>
         {(['usage', 'overlay'] as const).map(permission => (
           <ListRow
             key={permission}

@@ -9,7 +9,8 @@ import {
 } from '../../../features/Permissions';
 import {useAppSelector} from '../../../shared/hooks';
 import {Button, Footnote, spacing} from '../../../shared/ui';
-import {StepLayout} from './StepLayout';
+import {IllustratedPage} from '../../../shared/ui/art';
+import {StepIndicator} from './StepIndicator';
 
 interface PermissionStepProps {
   stepNumber: number;
@@ -52,8 +53,8 @@ export function PermissionStep({
   );
 
   return (
-    <StepLayout
-      stepNumber={stepNumber}
+    <IllustratedPage
+      headerContent={<StepIndicator stepNumber={stepNumber} />}
       figure={figure}
       title={t(`onboarding.${permission}.title`)}
       message={t(`onboarding.${permission}.message`)}
@@ -63,7 +64,7 @@ export function PermissionStep({
         {!isGranted && <DisabledSwitchHelp onOpenSettings={openSettings} />}
       </View>
       <SettingsFailureDialog settings={settings} />
-    </StepLayout>
+    </IllustratedPage>
   );
 }
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../../shared/hooks';
-import {Callout, Card, Icon, ListRow} from '../../../shared/ui';
+import {Callout, Card, Icon, ListRow, spacing} from '../../../shared/ui';
 import {UsagePermissionArt} from '../../../shared/ui/art';
 import {styles} from '../styles';
 import {PermissionStep} from './PermissionStep';
@@ -19,7 +19,7 @@ export function UsageStep({
       permission="usage"
       figure={<UsagePermissionArt />}
       onContinue={onContinue}>
-      <Card padding={0} style={styles.compactCard}>
+      <Card padding={spacing.sm}>
         <ListRow
           title={t('onboarding.usage.visibleData')}
           leading={<Icon name="check-circle" color="success" />}

@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Footnote, NumberedList} from '../../../shared/ui';
-import {ProblemLayout} from './ProblemLayout';
+import {IllustratedPage, Knight} from '../../../shared/ui/art';
 
 export function NewerVersionNotice(): ReactElement {
   const {t} = useTranslation();
   return (
-    <ProblemLayout
+    <IllustratedPage
+      figure={<Knight pose="rest" />}
       title={t('startup.newerVersion.title')}
       message={t('startup.newerVersion.message')}
       footer={<Footnote text={t('startup.newerVersion.footnote')} />}>
@@ -18,6 +19,6 @@ export function NewerVersionNotice(): ReactElement {
           ]}
         />
       </Card>
-    </ProblemLayout>
+    </IllustratedPage>
   );
 }

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Callout} from '../../../shared/ui';
-import {ProblemLayout} from './ProblemLayout';
+import {IllustratedPage, Knight} from '../../../shared/ui/art';
 
 export function ReadFailureNotice({
   onRetry,
@@ -21,7 +21,8 @@ export function ReadFailureNotice({
   }
 
   return (
-    <ProblemLayout
+    <IllustratedPage
+      figure={<Knight pose="rest" />}
       title={t('startup.readFailed.title')}
       message={t('startup.readFailed.message')}
       footer={
@@ -40,6 +41,6 @@ export function ReadFailureNotice({
           title={t('startup.readFailed.retryFailed')}
         />
       )}
-    </ProblemLayout>
+    </IllustratedPage>
   );
 }

@@ -10,9 +10,8 @@ import {
   StatusChip,
   spacing,
 } from '../../../shared/ui';
-import {HEADER_HEIGHTS} from '../../../shared/ui/art';
+import {HEADER_HEIGHTS, IllustratedPage, Knight} from '../../../shared/ui/art';
 import {classifyUnreadableKeys} from '../lib/dataCategories';
-import {ProblemLayout} from './ProblemLayout';
 
 export function UnreadableDataReport(): ReactElement {
   const {t} = useTranslation();
@@ -22,8 +21,9 @@ export function UnreadableDataReport(): ReactElement {
   );
 
   return (
-    <ProblemLayout
-      headerHeight={HEADER_HEIGHTS.default}
+    <IllustratedPage
+      figure={<Knight pose="rest" />}
+      maxHeaderHeight={HEADER_HEIGHTS.default}
       title={t('startup.unreadable.title')}
       message={t('startup.unreadable.message')}
       footer={
@@ -65,11 +65,11 @@ export function UnreadableDataReport(): ReactElement {
           </View>
         </View>
       )}
-    </ProblemLayout>
+    </IllustratedPage>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm, marginTop: spacing.xs},
+  section: {gap: spacing.sm},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });

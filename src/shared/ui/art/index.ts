@@ -4,6 +4,7 @@ export {HallScene} from './HallScene';
 export {
   HEADER_HEIGHTS,
   IllustratedList,
+  IllustratedPage,
   IllustratedScreen,
 } from './IllustratedScreen';
 export {

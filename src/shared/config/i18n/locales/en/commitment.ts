@@ -5,16 +5,16 @@ export const commitment = {
   shorteningNote:
     'It stays {{current}} until your change to {{next}} takes effect.',
   lengthen: {
-    title: 'Lengthen the delay to {{delay}}?',
+    title: 'Lengthen to {{delay}}?',
     message:
       'From now on, loosening any rule waits {{delay}}. So does going back to a shorter delay.',
     appliesNow: 'Applies at once',
     cancelsShortening: 'Your change to {{delay}} is cancelled',
-    keepsOtherChanges: 'Other pending changes keep their times',
+    keepsOtherChanges: 'Other waits stay as they are',
     confirm: 'Lengthen',
   },
   shorten: {
-    title: 'Shorten the delay to {{delay}}?',
+    title: 'Shorten to {{delay}}?',
     message:
       'A shorter delay loosens your oath, so it waits too. Anything you loosen before then still waits {{delay}}.',
     replacesShortening:

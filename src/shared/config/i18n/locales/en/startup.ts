@@ -1,7 +1,7 @@
 export const startup = {
   unreadable: {
-    title: 'Some data could not be read',
-    message: 'It was damaged on this phone, so it has been set aside.',
+    title: 'Some data was lost',
+    message: 'It was damaged and could not be read.',
     lost: 'Lost',
     kept: 'Kept',
     continue: 'Continue',
