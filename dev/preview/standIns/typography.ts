@@ -10,7 +10,7 @@ type TypographyProps = Pick<
 >;
 
 const DEFAULT_FONT_SIZE = 14;
-const SYSTEM_FONT_FAMILIES = ['System', 'sans-serif'];
+const SYSTEM_FONT_FAMILIES = ['System', 'sans-serif', 'sans-serif-medium'];
 
 /** The enclosing `Text`'s scale, which nested text inherits. Null outside text. */
 const ParentScaleContext = createContext<number | null>(null);

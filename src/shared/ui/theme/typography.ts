@@ -1,7 +1,8 @@
 // Android synthesises a bold face for a font asset that is given a fontWeight, so this has none.
 const serif = {fontFamily: 'Fraunces-SemiBold'} as const;
-const medium = {fontFamily: 'Roboto', fontWeight: '500'} as const;
-const regular = {fontFamily: 'Roboto', fontWeight: '400'} as const;
+// With a fontFamily, React Native rounds a weight below 700 to regular, so the name selects the face.
+const medium = {fontFamily: 'sans-serif-medium', fontWeight: '500'} as const;
+const regular = {fontFamily: 'sans-serif', fontWeight: '400'} as const;
 
 export const typography = {
   displayLarge: {...serif, fontSize: 56, lineHeight: 64},
