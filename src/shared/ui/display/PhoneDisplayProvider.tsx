@@ -2,6 +2,7 @@ import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {useColorScheme, useWindowDimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {DisplayContext, type Display} from './DisplayContext';
+import {useKeyboardReset} from './useKeyboardReset';
 
 /** Supplies the frame, insets, colour scheme and font scale from the system. */
 export function PhoneDisplayProvider({
@@ -13,6 +14,7 @@ export function PhoneDisplayProvider({
     () => ({colorScheme, fontScale}),
     [colorScheme, fontScale],
   );
+  useKeyboardReset();
 
   return (
     <SafeAreaProvider>
