@@ -9,22 +9,24 @@ export interface CoverWindowText {
 }
 
 export interface OverlayStatus {
-  /** The overlay activity is between `onStart` and `onStop`. */
+  /** True from the overlay activity's `onStart` until it stops or starts to finish. */
   isActivityVisible: boolean;
   /**
    * The user asked for the activity, so it needs no blocked app behind it. True from the request
-   * until the activity stops or `showBlockOverlay` or `hideBlockOverlay` is called.
+   * until the activity stops or finishes, or `showBlockOverlay` is called. It stays true when
+   * Android refuses the start.
    */
   isStandalone: boolean;
 }
 
 /**
  * The overlay has two parts: an opaque native cover window, and an activity that hosts the
- * overlay's React root. The activity finishes itself when it stops.
+ * overlay's React root. The activity finishes itself when it stops. Commands take effect later,
+ * in order, so `readOverlayStatus` can still return the previous status right after one.
  */
 export interface OverlayHost {
   /**
-   * Adds the cover window unless it is there, and starts the activity unless it is resumed.
+   * Adds the cover window or replaces its text, and starts the activity unless it is resumed.
    * Android may refuse the start silently. Rejects with `PermissionDeniedError` when the window
    * cannot be added.
    */

@@ -10,8 +10,8 @@ export interface Scheduler {
   scheduleMaintenanceTask(): void;
   cancelMaintenanceTask(): void;
   /**
-   * Sets the work of the 15-minute task. Android keeps the phone awake until the promise settles.
-   * A task that started the process runs as soon as the handler is set.
+   * Sets the work of the 15-minute task. Android keeps the phone awake until the promise settles,
+   * for at most 60 s. A task that started the process calls `handler` before this returns.
    */
   subscribeToMaintenanceTask(handler: () => Promise<void>): Unsubscribe;
   /**
@@ -20,7 +20,7 @@ export interface Scheduler {
    */
   startMonitoring(): void;
   stopMonitoring(): void;
-  /** Whether the foreground service is running. */
+  /** Whether the foreground service is running. Still false right after `startMonitoring`. */
   isMonitoring(): boolean;
   /** Opens Android's battery optimisation list. Rejects when there is no screen to open. */
   openBatterySettings(): Promise<void>;

@@ -55,13 +55,15 @@ export interface UsageSource {
   openOverlaySettings(): Promise<void>;
   /**
    * Sets how often the native side checks for unseen events, permission changes and the start or
-   * end of a call. Null stops the checks. None runs while the screen is off.
+   * end of a call. The interval counts from the last check, so the next one may run at once.
+   * Null stops the checks. None runs while the screen is off.
    */
   setPollInterval(intervalMs: number | null): void;
   /**
    * Signals whatever a check finds. Whatever the poll interval, it also signals at once when the
-   * screen turns on or off, the user unlocks, the clock or time zone changes, or the main
-   * activity resumes. The signal has no payload: the listener reads the current state.
+   * screen turns on or off, the user unlocks, the clock or time zone changes, the main activity
+   * resumes, or the foreground service starts. The signal has no payload: the listener reads the
+   * current state.
    */
   subscribe(listener: () => void): Unsubscribe;
 }
