@@ -7,7 +7,7 @@ import {GoldBalanceChip} from '../../entities/Wallet/ui';
 import {PermissionBanner} from '../../features/Permissions';
 import {PurchaseCelebration, usePurchase} from '../../features/Rewards';
 import {useAppSelector} from '../../shared/hooks';
-import {SegmentedControl} from '../../shared/ui';
+import {SegmentedControl, useLayout} from '../../shared/ui';
 import {HEADER_HEIGHTS, IllustratedScreen} from '../../shared/ui/art';
 import {EarningSummary} from './components/EarningSummary';
 import {ForgeSection} from './components/ForgeSection';
@@ -15,9 +15,12 @@ import {HallSection} from './components/HallSection';
 import {MenagerieSection} from './components/MenagerieSection';
 
 const SECTIONS: readonly KeepSection[] = ['forge', 'menagerie', 'hall'];
+/** The scene shrinks with a narrow window, and its header follows. */
+const HEADER_HEIGHT_PER_WIDTH = 0.92;
 
 export function RewardsScreen(): ReactElement {
   const {t} = useTranslation();
+  const {width} = useLayout();
   const scrollRef = useRef<Animated.ScrollView>(null);
   const [section, setSection] = useState<KeepSection>('forge');
   const {purchase, startPurchase, finishPurchase} = usePurchase();
@@ -38,7 +41,10 @@ export function RewardsScreen(): ReactElement {
       <IllustratedScreen
         scrollRef={scrollRef}
         title={t('rewards.title')}
-        headerHeight={HEADER_HEIGHTS.rewards}
+        headerHeight={Math.min(
+          HEADER_HEIGHTS.rewards,
+          width * HEADER_HEIGHT_PER_WIDTH,
+        )}
         trailing={<GoldBalanceChip />}
         background={<EquippedHallScene stageCount={visibleStageCount} />}>
         <PermissionBanner />

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.field,
   },
-  art: {width: '92%', height: '92%'},
+  art: {width: '92%', maxHeight: '92%', aspectRatio: 1},
 });

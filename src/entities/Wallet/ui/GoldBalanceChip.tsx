@@ -17,7 +17,6 @@ export function GoldBalanceChip({
 
   return (
     <HeaderChip
-      role="img"
       aria-label={t('rewards.balance', {gold})}
       leading={<Coin size={28} />}>
       <Text variant="titleMedium" color="onRewardContainer">

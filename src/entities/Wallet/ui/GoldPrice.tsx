@@ -7,11 +7,7 @@ import {Coin} from '../../../shared/ui/art';
 export function GoldPrice({gold}: {gold: number}): ReactElement {
   const {t} = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('rewards.gold', {gold})}
-      style={styles.price}>
+    <View aria-label={t('rewards.gold', {gold})} style={styles.price}>
       <Coin size={18} />
       <Text variant="labelLarge" color="onRewardContainer">
         {gold}

@@ -12,7 +12,6 @@ export function GoldTodayChip(): ReactElement {
 
   return (
     <HeaderChip
-      role="img"
       aria-label={t('rewards.todayChip.label', {gold})}
       leading={<Coin size={28} />}>
       <View style={styles.labels}>

@@ -1,7 +1,8 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {WatchedApp} from '../../../entities/WatchedApp';
-import {SegmentedControl} from '../../../shared/ui';
+import {SegmentedControl, spacing, useLayout} from '../../../shared/ui';
 import {useHistory} from '../hooks/useHistory';
 import {AppFilter} from './AppFilter';
 import {HistoryEmptyState} from './HistoryEmptyState';
@@ -16,6 +17,7 @@ export function HistoryContent({
   watchedApps: readonly WatchedApp[];
 }): ReactElement {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
   const [selectedAppId, setSelectedAppId] = useState<string | null>(null);
   const hasSeveralApps = watchedApps.length > 1;
@@ -32,22 +34,25 @@ export function HistoryContent({
 
   return (
     <>
-      <SegmentedControl
-        label={t('history.period')}
-        options={DAY_COUNTS.map(value => ({
-          value,
-          label: t('history.dayCount', {dayCount: value}),
-        }))}
-        value={dayCount}
-        onChange={setDayCount}
-      />
-      {hasSeveralApps && (
-        <AppFilter
-          apps={watchedApps}
-          selectedAppId={selectedApp?.id ?? null}
-          onSelect={setSelectedAppId}
+      <View style={isLandscape ? styles.controlRow : styles.controlColumn}>
+        <SegmentedControl
+          label={t('history.period')}
+          options={DAY_COUNTS.map(value => ({
+            value,
+            label: t('history.dayCount', {dayCount: value}),
+          }))}
+          value={dayCount}
+          onChange={setDayCount}
+          style={isLandscape && styles.periodInRow}
         />
-      )}
+        {hasSeveralApps && (
+          <AppFilter
+            apps={watchedApps}
+            selectedAppId={selectedApp?.id ?? null}
+            onSelect={setSelectedAppId}
+          />
+        )}
+      </View>
       {hasData ? (
         <>
           <UsageCard
@@ -69,3 +74,9 @@ export function HistoryContent({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controlColumn: {gap: spacing.md},
+  controlRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xl},
+  periodInRow: {width: 200},
+});

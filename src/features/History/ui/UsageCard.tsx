@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatDuration} from '../../../shared/lib/time';
-import {Card, spacing, Text} from '../../../shared/ui';
+import {Card, spacing, Text, useLayout} from '../../../shared/ui';
 import type {UsageHistory} from '../model';
 import {ChartLegend} from './ChartLegend';
 import {ComparisonChip} from './ComparisonChip';
@@ -28,48 +28,59 @@ function getAverageNoteKey({
   return days.some(day => day.usedMs === null) ? 'todayAndBlankDays' : 'today';
 }
 
+function AverageNotes({usage}: {usage: UsageHistory}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View>
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {t(`history.notes.${getAverageNoteKey(usage)}`)}
+      </Text>
+      {usage.comparison?.hasExcludedApps && (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {t('history.notes.newApps')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function UsageCard({
   usage,
   capMin,
   appLabel,
 }: UsageCardProps): ReactElement {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const {days, todayUsedMs, averageMs, comparison} = usage;
   const figure = averageMs === null ? 'todayOnly' : 'average';
   const Chart = days.length > DAYS_PER_WEEK ? MonthChart : WeekChart;
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.summary}>
-        <Text color="onSurfaceVariant">
-          {appLabel === undefined
-            ? t(`history.${figure}.allApps`)
-            : t(`history.${figure}.oneApp`, {app: appLabel})}
-        </Text>
-        <Text variant="displaySmall">
-          {formatDuration(averageMs ?? todayUsedMs)}
-        </Text>
-        {comparison && (
-          <ComparisonChip
-            differenceMs={comparison.differenceMs}
-            dayCount={days.length}
-          />
-        )}
+    <Card style={[styles.card, isLandscape && styles.landscapeCard]}>
+      <View style={isLandscape && styles.landscapeSummary}>
+        <View style={styles.summary}>
+          <Text color="onSurfaceVariant">
+            {appLabel === undefined
+              ? t(`history.${figure}.allApps`)
+              : t(`history.${figure}.oneApp`, {app: appLabel})}
+          </Text>
+          <Text variant="displaySmall">
+            {formatDuration(averageMs ?? todayUsedMs)}
+          </Text>
+          {comparison && (
+            <ComparisonChip
+              differenceMs={comparison.differenceMs}
+              dayCount={days.length}
+            />
+          )}
+        </View>
+        {isLandscape && <AverageNotes usage={usage} />}
       </View>
-      <View style={styles.chart}>
+      <View style={[styles.chart, isLandscape && styles.landscapeChart]}>
         <ChartLegend capMin={capMin} isCombined={appLabel === undefined} />
         <Chart days={days} capMin={capMin} />
       </View>
-      <View>
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {t(`history.notes.${getAverageNoteKey(usage)}`)}
-        </Text>
-        {comparison?.hasExcludedApps && (
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {t('history.notes.newApps')}
-          </Text>
-        )}
-      </View>
+      {!isLandscape && <AverageNotes usage={usage} />}
     </Card>
   );
 }
@@ -78,4 +89,7 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   summary: {alignItems: 'flex-start', gap: 2},
   chart: {gap: spacing.sm},
+  landscapeCard: {flexDirection: 'row', gap: spacing.xl},
+  landscapeSummary: {flex: 2, gap: spacing.md},
+  landscapeChart: {flex: 3},
 });

@@ -18,6 +18,8 @@ const RAYS_FADE_DURATION_MS = 400;
 /** Both relative to `size`. */
 const ITEM_SIZE_RATIO = 0.76;
 const SUNBURST_SIZE_RATIO = 2.6;
+/** The rays are drawn small and scaled up, because Android allocates a bitmap of an Svg's full size. */
+const SUNBURST_SCALE = 2;
 
 interface CelebrationArtProps {
   item: KeepItem;
@@ -45,7 +47,7 @@ export function CelebrationArt({
   return (
     <View aria-hidden style={[styles.centered, styles.art, square]}>
       <Animated.View style={[styles.rays, raysStyle]}>
-        <Sunburst size={size * SUNBURST_SIZE_RATIO} />
+        <Sunburst size={(size * SUNBURST_SIZE_RATIO) / SUNBURST_SCALE} />
       </Animated.View>
       <Animated.View style={[styles.centered, square, scaleStyle]}>
         {item.section === 'hall' ? (
@@ -64,5 +66,5 @@ export function CelebrationArt({
 const styles = StyleSheet.create({
   art: {pointerEvents: 'none'},
   centered: {alignItems: 'center', justifyContent: 'center'},
-  rays: {position: 'absolute'},
+  rays: {position: 'absolute', transform: [{scale: SUNBURST_SCALE}]},
 });

@@ -45,11 +45,7 @@ export function CelebrationText({item}: {item: KeepItem}): ReactElement {
         align="center">
         {getItemName(item)}
       </Text>
-      <Text
-        variant="bodyLarge"
-        color="onSurfaceVariant"
-        align="center"
-        style={styles.cost}>
+      <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
         {formatCost(item.cost)}
       </Text>
       {!isHallStage && (
@@ -65,7 +61,6 @@ export function CelebrationText({item}: {item: KeepItem}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  texts: {alignItems: 'center', gap: spacing.xs},
-  cost: {maxWidth: 260},
+  texts: {alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md},
   chip: {marginTop: spacing.sm},
 });

@@ -19,7 +19,6 @@ function EquippedBadge({item}: {item: KeepItem}): ReactElement {
   return (
     <View
       accessible
-      role="img"
       aria-label={t('rewards.actions.equippedLabel', {item: getItemName(item)})}
       style={styles.badge}>
       <Icon name="check" size={18} color="onSuccessContainer" />

@@ -37,7 +37,7 @@ function useArtSize(): number {
   if (isLandscape) {
     return Math.min(height * 0.85, width * 0.4, MAX_CONTENT_WIDTH);
   }
-  const maxHeight = height * (isLargeText ? 0.32 : 0.44);
+  const maxHeight = height * (isLargeText ? 0.32 : 0.41);
   return Math.min(width - 2 * spacing.lg, maxHeight, MAX_CONTENT_WIDTH);
 }
 

@@ -68,7 +68,7 @@ function StageRow({item, status, children}: StageRowProps): ReactElement {
   });
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
+    <View accessible aria-label={label} style={styles.row}>
       <StageNumber item={item} status={status} />
       <View style={styles.texts}>
         <Text

@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import type {KeepItem} from '../../../entities/KeepItem';
 import {getItemName} from '../../../entities/KeepItem/ui';
 import {ItemAction} from '../../../features/Rewards';
-import {spacing, Text, useDisplay} from '../../../shared/ui';
+import {spacing, Text, useDisplay, useLayout} from '../../../shared/ui';
 import type {SectionProps} from '../types';
 import {ItemCost} from './ItemCost';
 
 /** In dp at font scale 1. With less room beside it, the button moves under the name. */
-const MIN_NAME_WIDTH = 104;
+const MIN_NAME_WIDTH = 96;
 
 /** An item's name, cost and button, filling the rest of a row. */
 export function ItemOffer({
@@ -16,7 +16,10 @@ export function ItemOffer({
   onBuy,
 }: SectionProps & {item: KeepItem}): ReactElement {
   const {fontScale} = useDisplay();
-  const nameWidth = {flexBasis: MIN_NAME_WIDTH * fontScale};
+  const {isNarrow} = useLayout();
+  const nameWidth = {
+    flexBasis: isNarrow ? ('100%' as const) : MIN_NAME_WIDTH * fontScale,
+  };
 
   return (
     <View style={styles.offer}>
