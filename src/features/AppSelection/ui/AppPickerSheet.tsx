@@ -90,7 +90,12 @@ export function AppPickerSheet({
         entries={matchingEntries}
         selectedIds={selectedIds}
         onToggle={toggleApp}
-        header={<PickerListHeader order={order} onSortByUsage={sortByUsage} />}
+        header={
+          // Matches need the little height that the keyboard leaves.
+          query === '' ? (
+            <PickerListHeader order={order} onSortByUsage={sortByUsage} />
+          ) : null
+        }
         placeholder={
           <PickerPlaceholder
             status={status}

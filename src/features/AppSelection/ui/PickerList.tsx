@@ -15,7 +15,7 @@ interface PickerListProps {
   entries: PickerEntry[];
   selectedIds: readonly string[];
   onToggle: (appId: string) => void;
-  header: ReactElement;
+  header: ReactElement | null;
   /** Replaces `header` and the rows while `entries` is empty. */
   placeholder: ReactElement;
 }

@@ -33,13 +33,19 @@ export function PickerListHeader({
         <Text variant="labelLarge" color="onSurfaceVariant" style={styles.text}>
           {t(`appPicker.order.${order}`)}
         </Text>
-        {onSortByUsage && (
-          <Button
-            label={t('appPicker.sortByUsage')}
-            variant="text"
-            size="compact"
-            onPress={onSortByUsage}
-          />
+        {order === 'name' && (
+          // Laid out while hidden, so that the rows stay in position when it appears.
+          <View
+            aria-hidden={!onSortByUsage}
+            style={!onSortByUsage && styles.hidden}>
+            <Button
+              label={t('appPicker.sortByUsage')}
+              variant="text"
+              size="compact"
+              disabled={!onSortByUsage}
+              onPress={() => onSortByUsage?.()}
+            />
+          </View>
         )}
       </View>
     </View>
@@ -49,7 +55,7 @@ export function PickerListHeader({
 const styles = StyleSheet.create({
   header: {paddingHorizontal: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  // As tall as the button, so that the rows stay in position when it appears.
-  orderRow: {minHeight: 40},
-  text: {flex: 1},
+  orderRow: {flexWrap: 'wrap', justifyContent: 'space-between', minHeight: 40},
+  text: {flexShrink: 1},
+  hidden: {opacity: 0},
 });

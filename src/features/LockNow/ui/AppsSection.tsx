@@ -33,7 +33,7 @@ export function AppsSection({
 }: AppsSectionProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isLargeText, isLandscape} = useLayout();
+  const {isLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownApps =
     isExpanded || apps.length <= MAX_COLLAPSED_TILE_COUNT
@@ -42,8 +42,7 @@ export function AppsSection({
   const hiddenAppCount = apps.length - shownApps.length;
   const counts = {selected: selectedIds.length, total: apps.length};
   const isAllSelected = counts.selected === counts.total;
-  const columnCount = (isLandscape ? 8 : 4) / (isLargeText ? 2 : 1);
-  const tileStyle = [styles.tile, {width: `${100 / columnCount}%` as const}];
+  const tileStyle = [styles.tile, isLargeText && styles.wideTile];
 
   const selectAllCheckbox = (
     <Touchable
@@ -118,7 +117,8 @@ export function AppsSection({
 }
 
 const useStyles = createStyleHook(({colors, spacing, radii}) => ({
-  section: {marginTop: -spacing.sm},
+  // Takes back the height that the checkbox's touch target adds above the heading.
+  section: {marginTop: -14},
   header: {minHeight: MIN_TOUCH_TARGET},
   selectAll: {
     flexDirection: 'row',
@@ -131,11 +131,13 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
   },
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs},
   tile: {
+    width: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.xs,
     borderRadius: radii.card,
   },
+  wideTile: {width: '50%'},
   dimmed: {opacity: 0.4},
   badge: {
     position: 'absolute',

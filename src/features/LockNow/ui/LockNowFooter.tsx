@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLockEndFormat} from '../../../entities/Block/ui';
 import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
 import {useNow, useTimeFormat} from '../../../entities/Time/ui';
-import {Button, Icon, spacing, Text} from '../../../shared/ui';
+import {Button, Icon, spacing, Text, useLayout} from '../../../shared/ui';
 
 interface LockNowFooterProps {
   appCount: number;
@@ -20,39 +20,45 @@ export function LockNowFooter({
   onSubmit,
 }: LockNowFooterProps): ReactElement {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const {calendar} = useTimeFormat();
   const formatLockEnd = useLockEndFormat();
   const end = formatLockEnd(getLockEndAt(duration, useNow(), calendar));
 
   return (
-    <>
-      <View style={styles.warning}>
+    <View style={[styles.footer, isLandscape && styles.row]}>
+      <View style={[styles.warning, isLandscape && styles.column]}>
         <Icon name="information-outline" size={18} />
         <Text color="onSurfaceVariant" style={styles.warningText}>
           {t('lockNow.irreversible')}
         </Text>
       </View>
-      <Button
-        label={
-          appCount > 0
-            ? t('lockNow.confirm', {count: appCount, end})
-            : t('lockNow.chooseApps')
-        }
-        icon="lock"
-        disabled={!canSubmit}
-        onPress={onSubmit}
-      />
-    </>
+      <View style={isLandscape && styles.column}>
+        <Button
+          label={
+            appCount > 0
+              ? t('lockNow.confirm', {count: appCount, end})
+              : t('lockNow.chooseApps')
+          }
+          icon="lock"
+          disabled={!canSubmit}
+          onPress={onSubmit}
+          size={isLandscape ? 'compact' : 'regular'}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: {gap: spacing.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  column: {flex: 1},
   warning: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.xs,
   },
   warningText: {flexShrink: 1},
 });

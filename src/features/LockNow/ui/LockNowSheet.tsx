@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {selectHasAllPermissions} from '../../../entities/Permission';
 import {useAppSelector} from '../../../shared/hooks';
-import {Callout, Sheet} from '../../../shared/ui';
+import {Callout, Sheet, spacing, useLayout} from '../../../shared/ui';
 import {useLockNowForm} from '../hooks/useLockNowForm';
 import {AppsSection} from './AppsSection';
 import {DurationSection} from './DurationSection';
@@ -10,13 +11,14 @@ import {LockNowFooter} from './LockNowFooter';
 
 export function LockNowSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useTranslation();
+  const {isLandscape} = useLayout();
   const form = useLockNowForm(onClose);
   const hasAllPermissions = useAppSelector(selectHasAllPermissions);
 
   return (
     <Sheet
       title={t('lockNow.title')}
-      subtitle={t('lockNow.subtitle')}
+      subtitle={isLandscape ? undefined : t('lockNow.subtitle')}
       onDismiss={onClose}
       footer={
         <LockNowFooter
@@ -34,17 +36,29 @@ export function LockNowSheet({onClose}: {onClose: () => void}): ReactElement {
           lines={[t('lockNow.blockingStopped.message')]}
         />
       )}
-      <AppsSection
-        apps={form.apps}
-        selectedIds={form.selectedIds}
-        onToggle={form.toggleApp}
-        onToggleAll={form.toggleAllApps}
-      />
-      <DurationSection
-        appIds={form.selectedIds}
-        duration={form.duration}
-        onChange={form.setDuration}
-      />
+      <View style={[styles.sections, isLandscape && styles.columns]}>
+        <View style={isLandscape && styles.column}>
+          <AppsSection
+            apps={form.apps}
+            selectedIds={form.selectedIds}
+            onToggle={form.toggleApp}
+            onToggleAll={form.toggleAllApps}
+          />
+        </View>
+        <View style={isLandscape && styles.column}>
+          <DurationSection
+            appIds={form.selectedIds}
+            duration={form.duration}
+            onChange={form.setDuration}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: {gap: spacing.lg},
+  columns: {flexDirection: 'row'},
+  column: {flex: 1},
+});

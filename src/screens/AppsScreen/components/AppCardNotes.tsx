@@ -42,7 +42,8 @@ function PendingChangeNote({change}: {change: PendingChange}): ReactElement {
   const remainingMs = change.effectiveAt - useNow(MINUTE_MS);
   const text = t('apps.pending.note', {
     change: describePendingChange(change, is24HourFormat),
-    wait: formatCoarseDuration(remainingMs),
+    // A no-break space keeps the number on one line with its unit.
+    wait: formatCoarseDuration(remainingMs).replace(' ', '\u00a0'),
   });
 
   return <Note icon="timer-sand" color="onRewardContainer" text={text} />;
@@ -81,6 +82,11 @@ export function AppCardNotes({appId}: {appId: string}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: {flexDirection: 'row', gap: spacing.xs, marginTop: 2},
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: 2,
+  },
   text: {flex: 1},
 });

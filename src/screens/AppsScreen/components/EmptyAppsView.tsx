@@ -11,8 +11,8 @@ import {
   Knight,
 } from '../../../shared/ui/art';
 
-/** The height that the permission banner takes from the header, so that the button stays in view. */
-const BANNER_HEIGHT = 108;
+/** In a lower window, or under the permission banner, the tall header would push the button out of view. */
+const MIN_HEIGHT_FOR_TALL_HEADER = 760;
 
 export function EmptyAppsView({
   onAddApps,
@@ -20,20 +20,20 @@ export function EmptyAppsView({
   onAddApps: () => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const {isNarrow} = useLayout();
+  const {height, isLandscape} = useLayout();
   const hasAllPermissions = useAppSelector(selectHasAllPermissions);
+  const hasRoom = hasAllPermissions && height >= MIN_HEIGHT_FOR_TALL_HEADER;
 
   return (
     <IllustratedScreen
       title={t('apps.title')}
-      headerHeight={
-        HEADER_HEIGHTS.empty - (hasAllPermissions ? 0 : BANNER_HEIGHT)
-      }
+      headerHeight={hasRoom ? HEADER_HEIGHTS.empty : HEADER_HEIGHTS.apps}
       centerFigure={<Knight pose="rest" />}>
       <PermissionBanner />
       <EmptyState
         title={t('apps.empty.title')}
-        titleVariant={isNarrow ? 'titleLarge' : 'headlineMedium'}
+        titleVariant={hasRoom ? 'headlineMedium' : 'titleLarge'}
+        style={isLandscape && styles.row}
         message={t('apps.empty.message')}
         action={
           <Button
@@ -48,4 +48,7 @@ export function EmptyAppsView({
   );
 }
 
-const styles = StyleSheet.create({button: {minWidth: 200}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 0},
+  button: {minWidth: 200},
+});

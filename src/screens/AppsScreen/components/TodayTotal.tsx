@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getUsedMs} from '../../../entities/DailyUsage';
 import {selectWatchedApps} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
 import {formatDuration} from '../../../shared/lib/time';
-import {createStyleHook, Text} from '../../../shared/ui';
+import {spacing, Text, useAppTheme, useLayout} from '../../../shared/ui';
 
 function selectTodayTotalMs(state: RootState): number {
   return selectWatchedApps(state).reduce(
@@ -17,20 +17,24 @@ function selectTodayTotalMs(state: RootState): number {
 
 export function TodayTotal(): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const {typography} = useAppTheme();
+  const {isLandscape} = useLayout();
+  const variant = isLandscape ? 'displaySmall' : 'displayLarge';
+  // Android applies a nested Text's line height to the whole line, which would clip the digits.
+  const unitStyle = {lineHeight: typography[variant].lineHeight};
   const total = useAppSelector(state =>
     formatDuration(selectTodayTotalMs(state)),
   );
 
   return (
-    <View accessible style={styles.summary}>
+    <View accessible style={isLandscape ? styles.row : styles.column}>
       <Text variant="labelLarge">{t('apps.todayTotal')}</Text>
-      <Text variant="displayLarge">
+      <Text variant={variant}>
         {total.split(/(\d+)/).map((part, index) =>
           /\d/.test(part) ? (
             part
           ) : (
-            <Text key={index} variant="titleLarge" style={styles.unit}>
+            <Text key={index} variant="titleLarge" style={unitStyle}>
               {part}
             </Text>
           ),
@@ -40,8 +44,12 @@ export function TodayTotal(): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({spacing, typography}) => ({
-  summary: {marginTop: spacing.sm},
-  // Android applies a nested Text's line height to the whole line, which would clip the digits.
-  unit: {lineHeight: typography.displayLarge.lineHeight},
-}));
+const styles = StyleSheet.create({
+  column: {marginTop: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
+});

@@ -75,8 +75,8 @@ export function UsageFigures({app}: {app: WatchedApp}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   // The minimum width aligns the second figure from card to card.
-  figure: {minWidth: 120, maxWidth: '100%'},
+  figure: {minWidth: '47%', maxWidth: '100%'},
   loading: {paddingVertical: spacing.xs},
 });

@@ -46,14 +46,10 @@ export const WatchedAppList = memo(function WatchedAppListContent({
       minTextWidth={HEADER_ACTIONS_WIDTH}
       trailing={<GoldTodayChip />}
       figure={isBlocking ? <EquippedKnight /> : <Knight pose="rest" />}
-      headerContent={
-        <>
-          <TodayTotal />
-          <ManualLockCountdown />
-        </>
-      }
+      headerContent={<TodayTotal />}
       headerActions={
         <>
+          <ManualLockCountdown />
           <HeaderChip
             label={t('lockNow.title')}
             icon="lock"

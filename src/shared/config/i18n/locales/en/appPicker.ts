@@ -24,6 +24,6 @@ export const appPicker = {
   },
   loadError: {
     title: 'Could not load your apps',
-    message: 'Your phone did not share its list of apps this time.',
+    message: 'Your phone did not return the list.',
   },
 } as const;
