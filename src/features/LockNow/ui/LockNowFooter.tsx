@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLockEndFormat} from '../../../entities/Block/ui';
 import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
 import {useNow, useTimeFormat} from '../../../entities/Time/ui';
-import {Button, Icon, spacing, Text, useLayout} from '../../../shared/ui';
+import {Button, Footnote, spacing, useLayout} from '../../../shared/ui';
 
 interface LockNowFooterProps {
   appCount: number;
@@ -26,12 +26,9 @@ export function LockNowFooter({
   const end = formatLockEnd(getLockEndAt(duration, useNow(), calendar));
 
   return (
-    <View style={[styles.footer, isLandscape && styles.row]}>
-      <View style={[styles.warning, isLandscape && styles.column]}>
-        <Icon name="information-outline" size={18} />
-        <Text color="onSurfaceVariant" style={styles.warningText}>
-          {t('lockNow.irreversible')}
-        </Text>
+    <View style={isLandscape && styles.row}>
+      <View style={isLandscape && styles.column}>
+        <Footnote icon="information-outline" text={t('lockNow.irreversible')} />
       </View>
       <View style={isLandscape && styles.column}>
         <Button
@@ -51,14 +48,6 @@ export function LockNowFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: {gap: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   column: {flex: 1},
-  warning: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  warningText: {flexShrink: 1},
 });
