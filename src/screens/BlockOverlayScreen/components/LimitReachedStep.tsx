@@ -16,7 +16,7 @@ export function LimitReachedStep({
 }: {
   app: WatchedApp;
 }): ReactElement | null {
-  const {isLargeText} = useLayout();
+  const {isNarrow} = useLayout();
   const description = useAppSelector(
     state => selectBlockDescription(state, app.id),
     shallowEqual,
@@ -47,9 +47,11 @@ export function LimitReachedStep({
           {isCurfew && (
             <Icon name="moon-waning-crescent" size={16} color="curfew" />
           )}
-          {chipDetail !== null && !isLargeText && (
+          {chipDetail !== null && (
             <Text
               color={isCurfew ? 'onCurfewContainer' : 'onSurfaceVariant'}
+              // The reason below repeats the figure at full size.
+              maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
               style={styles.chipDetail}>
               {chipDetail}
             </Text>

@@ -187,7 +187,12 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     maxHeight: 260,
     alignSelf: 'center',
   },
-  columnContent: {flexGrow: 1, justifyContent: 'center', gap: spacing.sm},
+  columnContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   centeredHeading: {
     flexDirection: 'column',
     flexWrap: 'nowrap',
