@@ -100,7 +100,7 @@ export const rules = {
     delayed: 'Waits until {{time}}',
     alreadyDelayed: 'Already waits until {{time}}',
     replaces: 'Replaces the change to {{value}}, and restarts the wait',
-    cancelled: 'Cancels a waiting change',
+    cancelled: 'Cancels a pending change',
     cancelledValue: '{{field}} to {{value}}',
     blocks: 'Blocks {{apps}} at once',
     blockReasons: {

@@ -1,0 +1,37 @@
+import {screen} from '@testing-library/react-native';
+import type {PhoneSetup} from '../../dev/harness';
+import {selectPendingChanges} from '../../src/entities/PendingChange';
+import {selectRule, type RuleEdit} from '../../src/entities/Rule';
+import {renderApp, type TestPhone} from './renderApp';
+
+export const VIDEO = 'com.example.video';
+
+export function pressButton(phone: TestPhone, name: string | RegExp) {
+  return phone.press(screen.getByRole('button', {name}));
+}
+
+export function openVideoEditor(phone: TestPhone) {
+  return pressButton(phone, /^Video/);
+}
+
+/** Renders the app with Video watched under `rule`, and opens its editor. */
+export async function renderEditor(rule: RuleEdit, setup: PhoneSetup = {}) {
+  const phone = await renderApp({
+    ...setup,
+    watchedApps: {[VIDEO]: rule, ...setup.watchedApps},
+  });
+  await openVideoEditor(phone);
+  return phone;
+}
+
+export function typeDailyCap(phone: TestPhone, text: string) {
+  return phone.typeText(screen.getByLabelText('Daily cap in minutes'), text);
+}
+
+export function getRule(phone: TestPhone, appId = VIDEO) {
+  return selectRule(phone.getState(), appId);
+}
+
+export function getPendingChanges(phone: TestPhone) {
+  return selectPendingChanges(phone.getState());
+}
