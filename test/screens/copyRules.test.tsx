@@ -109,7 +109,9 @@ describe('Copy to other apps', () => {
   it('keeps every old value and the selection when the write fails', async () => {
     const phone = await renderEditor({dailyCapMin: 10}, setup);
     await selectTargets(phone, ['Chat', 'Game']);
-    phone.device.setFaults({failingWriteCount: Infinity});
+    await phone.runAction(({device}) =>
+      device.setFaults({failingWriteCount: Infinity}),
+    );
 
     await pressButton(phone, 'Copy to 2 apps');
 

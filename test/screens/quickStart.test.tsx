@@ -85,7 +85,7 @@ describe('Quick start', () => {
 
     await choosePreset(phone, 'Bedtime');
 
-    expect(screen.getByText(/^Applies now to/)).toBeOnTheScreen();
+    expect(screen.getByText('Applies now to 2 apps')).toBeOnTheScreen();
     expect(screen.queryByText(/^Blocks/)).toBeNull();
   });
 
@@ -105,7 +105,9 @@ describe('Quick start', () => {
   it('keeps the choice and sets no limit when the write fails', async () => {
     const phone = await renderQuickStart();
     await choosePreset(phone, 'Bedtime');
-    phone.device.setFaults({failingWriteCount: Infinity});
+    await phone.runAction(({device}) =>
+      device.setFaults({failingWriteCount: Infinity}),
+    );
 
     await pressButton(phone, 'Use Bedtime');
 

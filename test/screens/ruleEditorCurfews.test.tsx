@@ -133,6 +133,23 @@ describe('rule editor: curfews', () => {
     expect(screen.getByText(/up to 4 curfews/)).toBeOnTheScreen();
   });
 
+  it('rejects five edited windows once the rule in force is back to four', async () => {
+    const phone = await renderEditor({
+      curfews: createHourlyCurfews([10, 11, 12, 13]),
+    });
+    await phone.dispatch(
+      saveRule(VIDEO, {curfews: createHourlyCurfews([10, 11, 12, 14])}),
+    );
+    await pressButton(phone, /^14:00 – 14:30/);
+    await pickTime(phone, /^Ends/, '15:00');
+    await pressButton(phone, 'Done');
+
+    await phone.advanceTime(25 * 3_600_000);
+
+    expect(screen.getByText('There are too many curfews')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  });
+
   it('edits a rule that holds five windows after a shifted curfew', async () => {
     const phone = await renderEditor({
       curfews: createHourlyCurfews([10, 11, 12, 13]),

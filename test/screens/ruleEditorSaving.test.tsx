@@ -24,7 +24,9 @@ describe('rule editor: saving', () => {
 
   it('keeps the old value and the edit when the write fails', async () => {
     const phone = await renderEditedForm();
-    phone.device.setFaults({failingWriteCount: Infinity});
+    await phone.runAction(({device}) =>
+      device.setFaults({failingWriteCount: Infinity}),
+    );
 
     await pressButton(phone, 'Save');
 
@@ -37,10 +39,14 @@ describe('rule editor: saving', () => {
 
   it('saves on another try after a failed write', async () => {
     const phone = await renderEditedForm();
-    phone.device.setFaults({failingWriteCount: Infinity});
+    await phone.runAction(({device}) =>
+      device.setFaults({failingWriteCount: Infinity}),
+    );
     await pressButton(phone, 'Save');
 
-    phone.device.setFaults({failingWriteCount: 0});
+    await phone.runAction(({device}) =>
+      device.setFaults({failingWriteCount: 0}),
+    );
     await pressButton(phone, 'Save');
 
     expect(getRule(phone).dailyCapMin).toBe(20);
@@ -49,7 +55,9 @@ describe('rule editor: saving', () => {
   it('ignores a second tap during a slow write', async () => {
     const phone = await renderEditedForm();
     // Both attempts of the first tap fail, so only a second save could store the edit.
-    phone.device.setFaults({writeDelayMs: 200, failingWriteCount: 2});
+    await phone.runAction(({device}) =>
+      device.setFaults({writeDelayMs: 200, failingWriteCount: 2}),
+    );
 
     await pressButton(phone, 'Save');
     await pressButton(phone, 'Save');

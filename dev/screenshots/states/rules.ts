@@ -139,6 +139,7 @@ export const states: ScreenState[] = [
   {
     name: 'curfew-sheet',
     isMain: true,
+    isTransient: true,
     setup,
     async arrange(preview) {
       await openEditor(preview);

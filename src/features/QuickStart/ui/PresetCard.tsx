@@ -15,6 +15,7 @@ import {
   RadioMark,
   spacing,
   Text,
+  useLayout,
   type IconName,
   type Tone,
 } from '../../../shared/ui';
@@ -39,6 +40,8 @@ export function PresetCard({
 }: PresetCardProps): ReactElement {
   const {t} = useTranslation();
   const {is24HourFormat} = useTimeFormat();
+  const {isNarrow, isLargeText, isWide} = useLayout();
+  const isGrid = (isNarrow || isLargeText) && !isWide;
   const delayHours = useAppSelector(
     state => state.settings.commitmentDelayHours,
   );
@@ -73,9 +76,11 @@ export function PresetCard({
         </View>
         <RadioMark isChecked={isSelected} />
       </View>
-      <View style={styles.figures}>
-        {figures.map(({name, value}) => (
-          <View key={name}>
+      <View style={[styles.figures, !isGrid && styles.spacedFigures]}>
+        {figures.map(({name, value}, index) => (
+          <View
+            key={name}
+            style={isGrid && (index % 2 === 0 ? styles.wideCell : styles.cell)}>
             <Text variant="bodySmall" color="onSurfaceVariant">
               {t(`quickStart.figures.${name}`)}
             </Text>
@@ -95,6 +100,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    rowGap: spacing.sm,
   },
+  spacedFigures: {columnGap: spacing.xs},
+  wideCell: {width: '62%'},
+  cell: {width: '38%'},
 });

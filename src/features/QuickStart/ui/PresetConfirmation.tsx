@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   ChangePreview,
   useRuleEditSave,
@@ -7,7 +8,7 @@ import {
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {formatAppNames} from '../../../entities/WatchedApp/ui';
 import {useAppDispatch} from '../../../shared/hooks';
-import {Button} from '../../../shared/ui';
+import {Button, spacing} from '../../../shared/ui';
 import {applyPreset, createPresetEdits, type PresetId} from '../model';
 
 interface PresetConfirmationProps {
@@ -37,12 +38,14 @@ export function PresetConfirmation({
   });
 
   return (
-    <>
+    <View style={styles.column}>
       <ChangePreview edits={edits} isSaving={isSaving} isBrief />
       <Button
         label={t('quickStart.usePreset', {preset: presetName})}
         onPress={saveEdits}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({column: {gap: spacing.sm}});

@@ -3,12 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectWatchedApps} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
-import {Button, FullScreenModal, spacing} from '../../../shared/ui';
+import {Button, FullScreenModal, spacing, Text} from '../../../shared/ui';
 import {IllustratedScreen, Knight} from '../../../shared/ui/art';
 import {PRESET_IDS, type PresetId} from '../model';
-import {AddedApps} from './AddedApps';
+import {AddedAppIcons} from './AddedAppIcons';
 import {PresetCard} from './PresetCard';
 import {PresetConfirmation} from './PresetConfirmation';
+
+/** Lower than the default, so that the three presets and the preview fit one screen. */
+const HEADER_HEIGHT = 212;
 
 interface QuickStartModalProps {
   /** The apps that were just added. */
@@ -54,7 +57,13 @@ export function QuickStartModal({
       isScrollable={false}>
       <IllustratedScreen
         title={t('quickStart.title')}
-        headerContent={<AddedApps apps={apps} />}
+        headerHeight={HEADER_HEIGHT}
+        headerContent={
+          <Text variant="bodyLarge">
+            {t('quickStart.subtitle', {count: apps.length})}
+          </Text>
+        }
+        headerActions={<AddedAppIcons apps={apps} />}
         figure={<Knight pose="quest" />}
         footer={footer}>
         <View

@@ -39,7 +39,7 @@ export function useRuleForm(appId: string): RuleFormState {
     });
 
   return {
-    ...parseRuleDraft(draft),
+    ...parseRuleDraft(rule, draft),
     rule,
     values: {...savedValues, ...draft},
     isDirty: Object.keys(draft).length > 0,

@@ -1,4 +1,5 @@
 import {
+  isRuleEditValid,
   MAX_CURFEW_COUNT,
   MAX_LIMIT_MIN,
   type Rule,
@@ -42,7 +43,7 @@ export function parseMinutes(text: string, maxMin: number): number | null {
     : null;
 }
 
-export function parseRuleDraft(draft: RuleDraft): ParsedDraft {
+export function parseRuleDraft(rule: Rule, draft: RuleDraft): ParsedDraft {
   const edit: RuleEdit = {};
   const invalidFields: (keyof Rule)[] = [];
 
@@ -59,13 +60,16 @@ export function parseRuleDraft(draft: RuleDraft): ParsedDraft {
       edit[field] = limitMin;
     }
   }
-  if (draft.curfews) {
-    edit.curfews = draft.curfews;
-  }
-  if (draft.questTypes?.length === 0) {
-    invalidFields.push('questTypes');
-  } else if (draft.questTypes) {
-    edit.questTypes = draft.questTypes;
+  for (const field of ['curfews', 'questTypes'] as const) {
+    if (draft[field] === undefined) {
+      continue;
+    }
+    const fieldEdit = {[field]: draft[field]};
+    if (isRuleEditValid(rule, fieldEdit)) {
+      Object.assign(edit, fieldEdit);
+    } else {
+      invalidFields.push(field);
+    }
   }
   return {edit, invalidFields};
 }

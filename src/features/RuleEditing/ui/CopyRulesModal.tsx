@@ -20,6 +20,7 @@ import {
   ModalHeader,
   SectionHeader,
   spacing,
+  useLayout,
 } from '../../../shared/ui';
 import {createCopyEdit, saveRules} from '../model';
 import {CopiedRuleSummary} from './CopiedRuleSummary';
@@ -45,6 +46,7 @@ export function CopyRulesModal({
 }: CopyRulesModalProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {isLargeText} = useLayout();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selectedApps = targetApps.filter(app => selectedIds.includes(app.id));
   const count = selectedApps.length;
@@ -75,7 +77,12 @@ export function CopyRulesModal({
     <FullScreenModal
       label={t('rules.copy.title')}
       onDismiss={onDismiss}
-      header={<ModalHeader title={t('rules.copy.title')} onClose={onDismiss} />}
+      header={
+        <ModalHeader
+          title={t(isLargeText ? 'rules.copy.shortTitle' : 'rules.copy.title')}
+          onClose={onDismiss}
+        />
+      }
       footerNotice={
         count > 0 ? (
           <ChangePreview edits={edits} isSaving={isSaving} />

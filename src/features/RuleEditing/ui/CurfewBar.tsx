@@ -12,7 +12,13 @@ import {formatHour} from './formatHour';
 
 const NOON_MIN = MINUTES_PER_DAY / 2;
 const SCALE_INTERVAL_HOURS = 6;
-const SCALE_STEPS = [0, 1, 2, 3, 4];
+const LABEL_ALIGNMENTS = [
+  'left',
+  'center',
+  'center',
+  'center',
+  'right',
+] as const;
 
 function toPercentOfDay(minutes: number): `${number}%` {
   return `${(100 * minutes) / MINUTES_PER_DAY}%`;
@@ -40,12 +46,14 @@ export function CurfewBar({curfew}: {curfew: CurfewWindow}): ReactElement {
         ))}
       </View>
       <View style={styles.scale}>
-        {SCALE_STEPS.map(step => (
+        {LABEL_ALIGNMENTS.map((align, step) => (
           <Text
             key={step}
             variant="bodySmall"
             color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.2}>
+            allowFontScaling={false}
+            align={align}
+            style={align === 'center' ? styles.innerLabel : styles.edgeLabel}>
             {formatHour(
               originMin / 60 + step * SCALE_INTERVAL_HOURS,
               is24HourFormat,
@@ -72,5 +80,7 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
     borderRadius: radii.full,
     backgroundColor: colors.curfew,
   },
-  scale: {flexDirection: 'row', justifyContent: 'space-between'},
+  scale: {flexDirection: 'row'},
+  edgeLabel: {flex: 1},
+  innerLabel: {flex: 2},
 }));

@@ -28,6 +28,9 @@ const MIN_ICON_DISTANCE_MIN = 45;
 
 const HOURS = Array.from({length: 24}, (_, hour) => hour);
 const LABELLED_HOURS = HOURS.filter(hour => hour % 6 === 0);
+const TICK_HOURS = HOURS.filter(hour => hour % 6 !== 0);
+/** Leaves room for the wider labels of a 12-hour clock. */
+const SPARSE_TICK_HOURS = HOURS.filter(hour => [2, 3, 4].includes(hour % 6));
 
 /** Midnight is at the top. */
 function getPoint(minuteOfDay: number, radius: number): {x: number; y: number} {
@@ -88,7 +91,7 @@ export function CurfewDial({curfew}: {curfew: CurfewWindow}): ReactElement {
               (360 * startMin) / MINUTES_PER_DAY - 90
             } ${CENTER} ${CENTER})`}
           />
-          {HOURS.filter(hour => !LABELLED_HOURS.includes(hour)).map(hour => {
+          {(is24HourFormat ? TICK_HOURS : SPARSE_TICK_HOURS).map(hour => {
             const {x, y} = getPoint(hour * 60, TICK_RADIUS);
             return (
               <Circle key={hour} cx={x} cy={y} r={1} fill={colors.outline} />

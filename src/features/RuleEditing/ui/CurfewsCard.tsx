@@ -133,7 +133,7 @@ function CurfewRow({curfew, onPress}: CurfewRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.md},
+  card: {gap: spacing.lg},
   // The margins cancel the button's padding, which aligns its label with the card's content.
   addButton: {marginVertical: -spacing.sm, marginHorizontal: -spacing.md},
   row: {

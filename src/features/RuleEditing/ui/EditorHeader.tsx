@@ -21,6 +21,7 @@ interface EditorHeaderProps {
   onClose: () => void;
 }
 
+/** Keeps to one row, since a change of height while scrolling would move the form. */
 export function EditorHeader({
   app,
   isScrolled,
@@ -30,13 +31,13 @@ export function EditorHeader({
   onClose,
 }: EditorHeaderProps): ReactElement {
   const {t} = useTranslation();
-  // The header must keep to one row: a change of height while scrolling would move the form.
   const {isLargeText, isNarrow} = useLayout();
 
   if (isScrolled) {
     return (
       <ModalHeader
         title={app.label}
+        isSingleRow
         onClose={onClose}
         leading={<AppIcon uri={app.iconUri} label={app.label} size={36} />}
         trailing={
@@ -53,6 +54,7 @@ export function EditorHeader({
   return (
     <ModalHeader
       title={t('rules.editor.title')}
+      isSingleRow
       onClose={onClose}
       trailing={
         hasOtherApps && (

@@ -7,20 +7,14 @@ import {
   Card,
   FieldError,
   Icon,
-  SelectableChip,
   spacing,
   Switch,
   Text,
 } from '../../../shared/ui';
 import type {RuleFormState} from '../hooks/useRuleForm';
-import {parseMinutes, type LimitField} from '../model';
-import {MinutesInput} from './MinutesInput';
+import type {LimitField} from '../model';
+import {LimitControls} from './LimitControls';
 import {PendingValueNotice} from './PendingValueNotice';
-
-const PRESETS_MIN: Record<LimitField, number[]> = {
-  sittingLimitMin: [5, 10, 15, 30],
-  dailyCapMin: [15, 30, 60, 120],
-};
 
 /** The value of a limit that is switched on for the first time. */
 const INITIAL_MIN: Record<LimitField, number> = {
@@ -41,8 +35,10 @@ export function LimitCard({appId, field, form}: LimitCardProps): ReactElement {
   const text = form.values[field];
   const isInvalid = form.invalidFields.includes(field);
 
-  const setLimit = (limitMin: number | null): void =>
-    form.setField(field, limitMin?.toString() ?? null);
+  function toggleLimit(isOn: boolean): void {
+    const limitMin = form.rule[field] ?? INITIAL_MIN[field];
+    form.setField(field, isOn ? String(limitMin) : null);
+  }
 
   return (
     <Card style={styles.card}>
@@ -56,37 +52,16 @@ export function LimitCard({appId, field, form}: LimitCardProps): ReactElement {
         <Switch
           label={label}
           value={text !== null}
-          onValueChange={isOn =>
-            setLimit(isOn ? (form.rule[field] ?? INITIAL_MIN[field]) : null)
-          }
+          onValueChange={toggleLimit}
         />
       </View>
       {text !== null && (
-        <View style={styles.controls}>
-          <MinutesInput
-            label={t('rules.limit.inputLabel', {field: label})}
-            value={text}
-            isInvalid={isInvalid}
-            onChangeText={typedText => form.setField(field, typedText)}
-          />
-          <View
-            role="radiogroup"
-            aria-label={t('rules.limit.presetsLabel', {field: label})}
-            style={styles.presets}>
-            {PRESETS_MIN[field].map(presetMin => (
-              <SelectableChip
-                key={presetMin}
-                label={String(presetMin)}
-                aria-label={t('rules.limit.presetLabel', {
-                  field: label,
-                  value: formatLimit(presetMin),
-                })}
-                isSelected={presetMin === parseMinutes(text, maxMin)}
-                onPress={() => setLimit(presetMin)}
-              />
-            ))}
-          </View>
-        </View>
+        <LimitControls
+          field={field}
+          text={text}
+          isInvalid={isInvalid}
+          onChangeText={nextText => form.setField(field, nextText)}
+        />
       )}
       {isInvalid && (
         <FieldError message={t('rules.limit.rangeError', {maxMin})} />
@@ -133,11 +108,4 @@ const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   titles: {flex: 1},
   comparison: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  presets: {flexDirection: 'row', gap: spacing.sm},
 });

@@ -8,13 +8,23 @@ import {
   useControlledText,
   type ControlledText,
 } from '../../../shared/ui';
+import {useDisplay} from '../../../shared/ui/display';
+
+const MAX_FONT_SCALE = 1.5;
+/** The widest digit of the typeface, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.68;
+/** Longer text takes a smaller font, to fit beside the preset chips. */
+const MAX_LARGE_TEXT_LENGTH = 3;
 
 interface MinutesInputProps extends ControlledText {
   label: string;
   isInvalid: boolean;
 }
 
-/** Has no `maxLength` and filters no characters, since either would turn a typing slip into another valid number. */
+/**
+ * Has no `maxLength` and filters no characters: either would turn a typing slip into another valid
+ * number. So would `selectTextOnFocus`, which Android repeats when the input first changes width.
+ */
 export function MinutesInput({
   label,
   isInvalid,
@@ -22,11 +32,21 @@ export function MinutesInput({
   onChangeText,
 }: MinutesInputProps): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
+  const {colors, typography} = useAppTheme();
+  const fontScale = Math.min(useDisplay().fontScale, MAX_FONT_SCALE);
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const textProps = useControlledText({value, onChangeText});
+  const textLength = Math.max(1, textProps.value.length);
+  const {fontSize} =
+    textLength > MAX_LARGE_TEXT_LENGTH
+      ? typography.titleLarge
+      : typography.headlineMedium;
+  // The input is as wide as its text, which keeps the number and its unit centred together.
+  const width = Math.ceil(
+    textLength * fontSize * fontScale * DIGIT_WIDTH_RATIO,
+  );
 
   return (
     <Pressable
@@ -44,12 +64,11 @@ export function MinutesInput({
         inputMode="numeric"
         returnKeyType="done"
         autoComplete="off"
-        selectTextOnFocus
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        style={[styles.input, {fontSize, width}]}
         {...textProps}
       />
       <Text aria-hidden color="onSurfaceVariant" style={styles.unit}>
@@ -63,11 +82,12 @@ const useStyles = createStyleHook(({colors, spacing, radii, typography}) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     flexGrow: 1,
-    flexBasis: 100,
-    gap: spacing.xs,
+    flexShrink: 1,
+    gap: 2,
     minHeight: 56,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.field,
     borderColor: colors.outline,
@@ -86,12 +106,11 @@ const useStyles = createStyleHook(({colors, spacing, radii, typography}) => ({
   },
   input: {
     fontFamily: typography.headlineMedium.fontFamily,
-    fontSize: typography.headlineMedium.fontSize,
-    flex: 1,
+    flexShrink: 1,
     minWidth: 0,
     padding: 0,
     color: colors.onSurface,
-    textAlign: 'right',
+    textAlign: 'center',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -5,7 +5,6 @@ import {
   useRuleEditSave,
 } from '../../../entities/PendingChange/ui';
 import {classifyRuleChange} from '../../../entities/Rule';
-import {getRuleFieldLabel} from '../../../entities/Rule/ui';
 import {selectWatchedApps, type WatchedApp} from '../../../entities/WatchedApp';
 import {useAppDispatch, useAppSelector} from '../../../shared/hooks';
 import {
@@ -91,11 +90,9 @@ function RuleEditor({app, otherApps, onClose}: RuleEditorProps): ReactElement {
       tone="error"
       icon="alert-circle-outline"
       title={t('rules.editor.invalidTitle')}
-      lines={[
-        t('rules.editor.invalidFields', {
-          fields: form.invalidFields.map(getRuleFieldLabel).join(', '),
-        }),
-      ]}
+      lines={form.invalidFields.map(field =>
+        t(`rules.editor.invalidFields.${field}`),
+      )}
     />
   );
 

@@ -40,6 +40,7 @@ export function WeekdayPicker({
             tone="curfew"
             label={moment.weekdaysMin(day)}
             aria-label={moment.weekdays(day)}
+            hitSlop={2}
             isSelected={days.includes(day)}
             onPress={() => onChange(toggleItem(days, day).sort())}
             style={isWrapped ? styles.wrappedDay : styles.day}
@@ -55,18 +56,16 @@ export function WeekdayPicker({
 
 const styles = StyleSheet.create({
   picker: {gap: spacing.sm},
-  // Seven 48 dp targets need 336 dp, so the row takes some of the sheet's padding.
   days: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginHorizontal: -spacing.xs,
   },
-  day: {paddingHorizontal: 0},
+  // Seven must fit a 360 dp window. The hit slop brings each target to 48 dp.
+  day: {minWidth: 44, minHeight: 44, paddingHorizontal: 0},
   wrappedDays: {
     flexWrap: 'wrap',
     justifyContent: 'flex-start',
     gap: spacing.sm,
-    marginHorizontal: 0,
   },
   wrappedDay: {width: '22%', paddingHorizontal: 0},
 });

@@ -111,7 +111,7 @@ export function selectPreviewRows(
   }
   if (isBrief && !rows.some(row => row.kind === 'delayed')) {
     const title = i18n.t('rules.preview.immediateForApps', {
-      apps: formatNames(apps),
+      count: apps.length,
     });
     return rows.map(row =>
       row.kind === 'immediate' ? {...row, title, lines: []} : row,

@@ -13,6 +13,8 @@ interface ModalHeaderProps {
   leading?: ReactNode;
   /** Wraps under the title when there is no room. */
   trailing?: ReactNode;
+  /** Truncates the title instead of wrapping `trailing`. */
+  isSingleRow?: boolean;
 }
 
 export function ModalHeader({
@@ -20,6 +22,7 @@ export function ModalHeader({
   onClose,
   leading,
   trailing,
+  isSingleRow = false,
 }: ModalHeaderProps): ReactElement {
   const {t} = useTranslation();
   const {dark} = useAppTheme();
@@ -27,7 +30,12 @@ export function ModalHeader({
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.header, {paddingTop: insets.top + spacing.xs}]}>
+    <View
+      style={[
+        styles.header,
+        isSingleRow && styles.singleRow,
+        {paddingTop: insets.top + spacing.xs},
+      ]}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <View style={styles.titleRow}>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -53,6 +61,7 @@ const useStyles = createStyleHook(() => ({
     justifyContent: 'flex-end',
     padding: spacing.xs,
   },
+  singleRow: {flexWrap: 'nowrap'},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,12 @@ export const rules = {
     pendingValue: 'Changes to {{value}}',
     pendingUntil: 'Waiting until {{time}}',
     invalidTitle: 'Cannot save yet',
-    invalidFields: 'Check: {{fields}}',
+    invalidFields: {
+      sittingLimitMin: 'Check the sitting limit',
+      dailyCapMin: 'Check the daily cap',
+      curfews: 'There are too many curfews',
+      questTypes: 'Check the quests',
+    },
     saved: 'Rules saved',
   },
   limit: {
@@ -43,7 +48,7 @@ export const rules = {
   curfew: {
     title: 'Curfew',
     add: 'Add curfew',
-    empty: 'Hours when the app stays blocked, such as bedtime',
+    empty: 'Hours when the app stays blocked',
     maxReached:
       'You can set up to {{maxCount}} curfews. Change or delete one to make room.',
     delete: 'Delete',
@@ -95,7 +100,8 @@ export const rules = {
   },
   preview: {
     immediate: 'Applies now',
-    immediateForApps: 'Applies now to {{apps}}',
+    immediateForApps_one: 'Applies now',
+    immediateForApps_other: 'Applies now to {{count}} apps',
     undoDelay: 'Undoing a tighter rule takes {{delay}}',
     delayed: 'Waits until {{time}}',
     alreadyDelayed: 'Already waits until {{time}}',
