@@ -22,9 +22,7 @@ describe('changing a daily cap', () => {
 
     await phone.press(screen.getByRole('tab', {name: /Oath/}));
 
-    expect(
-      screen.getByRole('button', {name: 'Cancel: Video, Daily cap'}),
-    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('From 30 min to 60 min')).toBeOnTheScreen();
     expect(
       screen.getByText('Takes effect Tue 12 Jan, 09:00'),
     ).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {saveRule} from '../../src/features/RuleEditing';
 import type {TestPhone} from '../support/renderApp';
 import {
   getPendingChanges,
   getRule,
   pressButton,
   renderEditor,
+  renderEditorWithFiveCurfews,
   typeDailyCap,
   VIDEO,
 } from '../support/ruleEditor';
@@ -121,13 +121,7 @@ describe('Copy to other apps', () => {
   });
 
   it('copies the limits of a rule that holds five windows', async () => {
-    const createCurfews = (hours: number[]) =>
-      hours.map(hour => ({start: `${hour}:00`, end: `${hour}:30`, days: [1]}));
-    const phone = await renderEditor(
-      {dailyCapMin: 10, curfews: createCurfews([10, 11, 12, 13])},
-      setup,
-    );
-    await phone.dispatch(saveRule(VIDEO, {curfews: createCurfews([14])}));
+    const phone = await renderEditorWithFiveCurfews({dailyCapMin: 10}, setup);
 
     await selectTargets(phone, ['Chat']);
     await pressButton(phone, 'Copy to 1 app');

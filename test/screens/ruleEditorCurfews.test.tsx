@@ -1,24 +1,16 @@
 import {screen} from '@testing-library/react-native';
-import {saveRule} from '../../src/features/RuleEditing';
 import type {TestPhone} from '../support/renderApp';
 import {
+  createHourlyCurfews,
   getPendingChanges,
   getRule,
   pressButton,
   renderEditor,
-  VIDEO,
+  renderEditorWithFiveCurfews,
 } from '../support/ruleEditor';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const NIGHT = {start: '22:00', end: '06:00', days: EVERY_DAY};
-
-function createHourlyCurfews(startHours: number[]) {
-  return startHours.map(hour => ({
-    start: `${hour}:00`,
-    end: `${hour}:30`,
-    days: [1],
-  }));
-}
 
 async function pickTime(phone: TestPhone, name: RegExp, time: string | null) {
   phone.device.queueTimePickerAnswer(time);
@@ -134,12 +126,7 @@ describe('rule editor: curfews', () => {
   });
 
   it('rejects five edited windows once the rule in force is back to four', async () => {
-    const phone = await renderEditor({
-      curfews: createHourlyCurfews([10, 11, 12, 13]),
-    });
-    await phone.dispatch(
-      saveRule(VIDEO, {curfews: createHourlyCurfews([10, 11, 12, 14])}),
-    );
+    const phone = await renderEditorWithFiveCurfews();
     await pressButton(phone, /^14:00 – 14:30/);
     await pickTime(phone, /^Ends/, '15:00');
     await pressButton(phone, 'Done');
@@ -151,12 +138,7 @@ describe('rule editor: curfews', () => {
   });
 
   it('edits a rule that holds five windows after a shifted curfew', async () => {
-    const phone = await renderEditor({
-      curfews: createHourlyCurfews([10, 11, 12, 13]),
-    });
-    await phone.dispatch(
-      saveRule(VIDEO, {curfews: createHourlyCurfews([10, 11, 12, 14])}),
-    );
+    const phone = await renderEditorWithFiveCurfews();
 
     await pressButton(phone, /^14:00 – 14:30/);
     await pickTime(phone, /^Ends/, '15:00');

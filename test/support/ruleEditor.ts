@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {selectPendingChanges} from '../../src/entities/PendingChange';
 import {selectRule, type RuleEdit} from '../../src/entities/Rule';
+import {saveRule} from '../../src/features/RuleEditing';
 import {renderApp, type TestPhone} from './renderApp';
 
 export const VIDEO = 'com.example.video';
@@ -21,6 +22,30 @@ export async function renderEditor(rule: RuleEdit, setup: PhoneSetup = {}) {
     watchedApps: {[VIDEO]: rule, ...setup.watchedApps},
   });
   await openVideoEditor(phone);
+  return phone;
+}
+
+/** One half-hour window on Mondays for each of `startHours`. */
+export function createHourlyCurfews(startHours: number[]) {
+  return startHours.map(hour => ({
+    start: `${hour}:00`,
+    end: `${hour}:30`,
+    days: [1],
+  }));
+}
+
+/** Moves the last of four windows from 13:00 to 14:00, so that both are in force during the wait. */
+export async function renderEditorWithFiveCurfews(
+  rule: RuleEdit = {},
+  setup: PhoneSetup = {},
+) {
+  const phone = await renderEditor(
+    {...rule, curfews: createHourlyCurfews([10, 11, 12, 13])},
+    setup,
+  );
+  await phone.dispatch(
+    saveRule(VIDEO, {curfews: createHourlyCurfews([10, 11, 12, 14])}),
+  );
   return phone;
 }
 
