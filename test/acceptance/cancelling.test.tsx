@@ -13,6 +13,6 @@ it('check 9: "Cancel" removes a pending change and leaves the rule unchanged', a
   await phone.press(screen.getByRole('button', {name: 'Cancel'}));
 
   expect(screen.getByText('No pending changes')).toBeOnTheScreen();
-  await phone.advanceTime(DAY_MS);
+  await phone.returnAfterScreenOff(DAY_MS);
   expect(phone.getState().rules[VIDEO]?.dailyCapMin).toBe(30);
 });

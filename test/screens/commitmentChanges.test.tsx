@@ -119,7 +119,7 @@ describe('the countdown', () => {
   ])('after %d ms reads "%s"', async (durationMs, name) => {
     const phone = await renderWithRaisedCap();
 
-    await phone.advanceTime(durationMs);
+    await phone.returnAfterScreenOff(durationMs);
 
     expect(screen.getByRole('timer', {name})).toBeOnTheScreen();
   });
@@ -147,9 +147,9 @@ describe('the list', () => {
     const phone = await renderTab('Oath', {watchedApps});
     await phone.dispatch(setCommitmentDelay(168));
     await phone.dispatch(setCommitmentDelay(24));
-    await phone.advanceTime(6 * DAY_MS);
+    await phone.returnAfterScreenOff(6 * DAY_MS);
     await phone.dispatch(requestErase());
-    await phone.advanceTime(DAY_MS);
+    await phone.returnAfterScreenOff(DAY_MS);
 
     await phone.dispatch(unwatchApp(VIDEO));
 

@@ -97,7 +97,7 @@ describe('a shorter delay', () => {
   it('is selected after the old delay has passed', async () => {
     const phone = await renderWithDelays(168, 24);
 
-    await phone.advanceTime(7 * DAY_MS);
+    await phone.returnAfterScreenOff(7 * DAY_MS);
 
     expect(getOption('24 hours')).toBeChecked();
   });

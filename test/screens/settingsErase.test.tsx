@@ -81,7 +81,7 @@ describe('a pending erase', () => {
     const phone = await renderWithPendingErase();
 
     await phone.press(screen.getByRole('button', {name: 'Cancel'}));
-    await phone.advanceTime(DAY_MS);
+    await phone.returnAfterScreenOff(DAY_MS);
 
     expect(screen.getByText('Watching 1 app')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('a pending erase', () => {
   it('returns to the first onboarding step when it applies', async () => {
     const phone = await renderWithPendingErase();
 
-    await phone.advanceTime(DAY_MS);
+    await phone.returnAfterScreenOff(DAY_MS);
 
     expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('a pending erase', () => {
     const phone = await renderWithPendingErase();
     await phone.press(screen.getByRole('button', {name: 'Battery guidance'}));
 
-    await phone.advanceTime(DAY_MS);
+    await phone.returnAfterScreenOff(DAY_MS);
 
     expect(screen.getByRole('button', {name: 'Begin'})).toBeOnTheScreen();
   });

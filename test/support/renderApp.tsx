@@ -86,6 +86,15 @@ export class TestPhone {
     await this.finishAnimations();
   }
 
+  /** Cheaper than `advanceTime` for days: with the screen on, the engine runs every minute. */
+  returnAfterScreenOff(durationMs: number): Promise<void> {
+    return this.runAction(async ({device}) => {
+      await device.turnScreenOff();
+      await device.advanceTime(durationMs);
+      await device.openMainActivity();
+    });
+  }
+
   /** Advances the device's virtual time and Jest's timers together. */
   async advanceTime(durationMs: number): Promise<void> {
     const timerMs = Math.min(durationMs, MAX_TIMER_ADVANCE_MS);

@@ -55,7 +55,7 @@ export function IllustratedPage({
     <Animated.View
       entering={fadeIn}
       style={isCompact ? styles.compactContent : styles.content}>
-      <View style={styles.texts}>
+      <View style={isCompact ? styles.compactTexts : styles.texts}>
         <Text
           role="heading"
           variant={isCompact ? 'titleLarge' : 'headlineMedium'}>
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
   content: {gap: spacing.lg},
   compactContent: {gap: spacing.md},
   texts: {gap: spacing.sm},
+  compactTexts: {gap: spacing.xs},
 });

@@ -77,7 +77,7 @@ const useStyles = createStyleHook(({colors}) => ({
   content: {
     flexGrow: 1,
     padding: spacing.xl,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
   footer: {paddingHorizontal: spacing.xl, paddingTop: spacing.xs},
