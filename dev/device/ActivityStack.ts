@@ -141,9 +141,13 @@ export class ActivityStack {
       case 'recents': {
         const {previous, hasLiveTile} = foreground;
         const isLive = hasLiveTile && previous.kind !== 'home';
+        // A tile that has paused does not resume.
+        const liveActivities = this.listActivities(previous).filter(activity =>
+          this.lifecycle.resumedActivities.includes(activity),
+        );
         return [
           this.getTopActivity(LAUNCHER_PACKAGE_NAME),
-          ...(isLive ? this.listActivities(previous) : []),
+          ...(isLive ? liveActivities : []),
         ];
       }
     }

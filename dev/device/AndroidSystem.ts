@@ -1,11 +1,12 @@
 import {OWN_PACKAGE_NAME, type DeviceServices} from '../../src/shared/device';
 import {ActivityLifecycle} from './ActivityLifecycle';
 import {ActivityStack, type Foreground} from './ActivityStack';
-import {AppCatalog, DEFAULT_APPS} from './AppCatalog';
+import {AppCatalog, DEFAULT_APPS, LAUNCHER_PACKAGE_NAME} from './AppCatalog';
 import {AppProcess} from './AppProcess';
 import {BackgroundWork} from './BackgroundWork';
 import {createDeviceServices} from './createDeviceServices';
 import {createEnvironment, type Environment} from './environment';
+import {injectCallFailures} from './injectCallFailures';
 import type {SimulatedDeviceOptions} from './options';
 import {Screen} from './Screen';
 import {SimulatedNotifier} from './SimulatedNotifier';
@@ -101,10 +102,16 @@ export class AndroidSystem {
     this.process?.emitSignal('usage');
   }
 
-  /** Resumed, on a lit and unlocked screen, and not under the cover window. */
+  /** Resumed, on a lit and unlocked screen, and neither under the cover window nor a tile in Recents. */
   listPackagesInUse(): string[] {
     if (!this.screen.isUsable() || this.overlay.getVisibleCoverWindow()) {
       return [];
+    }
+    if (
+      this.stack.foreground.kind === 'recents' &&
+      !this.stack.isOverlayActivityVisible
+    ) {
+      return [LAUNCHER_PACKAGE_NAME];
     }
     const packageNames = this.lifecycle.resumedActivities.map(
       activity => activity.packageName,
@@ -122,7 +129,7 @@ export class AndroidSystem {
     if (this.process) {
       return;
     }
-    const {measurements, permissions} = this.environment;
+    const {faults, measurements, permissions} = this.environment;
     const process = new AppProcess(this.environment, {
       readStatusKey: () =>
         `${permissions.usage} ${permissions.overlay} ${this.isCallActive}`,
@@ -135,8 +142,11 @@ export class AndroidSystem {
     }
     this.process = process;
     measurements.processStartCount += 1;
+    this.environment.notifyObservers();
     process.invokeCallback(() =>
-      startApplication(createDeviceServices(this, process)),
+      startApplication(
+        injectCallFailures(createDeviceServices(this, process), faults),
+      ),
     );
   }
 

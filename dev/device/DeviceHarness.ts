@@ -1,8 +1,10 @@
 import type {
+  ClockReading,
   StorageItems,
   Unsubscribe,
   UsageEvent,
 } from '../../src/shared/device';
+import {sumIntervals, type Interval} from '../../src/shared/lib/time/intervals';
 import {AndroidSystem, type ApplicationStart} from './AndroidSystem';
 import {readDeviceState, type DeviceState} from './deviceState';
 import {EventLoop} from './EventLoop';
@@ -98,6 +100,11 @@ export class DeviceHarness {
     return this.system.environment.clock.elapsedMs;
   }
 
+  /** Unlike `getState().clock`, this is also current in the middle of `advanceTime`. */
+  readClock(): ClockReading {
+    return this.system.environment.clock.readClock();
+  }
+
   getWallMs(): number {
     return this.system.environment.clock.getWallMs();
   }
@@ -107,14 +114,24 @@ export class DeviceHarness {
     return this.system.environment.clock.timeZone.parseLocalTime(localTime);
   }
 
-  /** Ground truth: resumed, on a lit and unlocked screen, and not under the cover window. */
+  /** Ground truth: resumed, on a lit and unlocked screen, and neither covered nor a tile in Recents. */
   listPackagesInUse(): string[] {
     return this.system.listPackagesInUse();
   }
 
   /** Ground truth: the total time for which `listPackagesInUse` has held `packageName`. */
   getUsedMs(packageName: string): number {
-    return this.eventLoop.getUsedMs(packageName);
+    return sumIntervals(this.getUseIntervals(packageName));
+  }
+
+  /** Ground truth: when `listPackagesInUse` held `packageName`, in true elapsed time. */
+  getUseIntervals(packageName: string): readonly Interval[] {
+    return this.eventLoop.groundTruth.getUseIntervals(packageName);
+  }
+
+  /** Ground truth: when the cover window was added, whether or not Android showed it. */
+  getCoverIntervals(): readonly Interval[] {
+    return this.eventLoop.groundTruth.coverIntervals;
   }
 
   /** Ground truth: every event, with the time at which it became or will become readable. */

@@ -1,20 +1,17 @@
 import type {AndroidSystem} from './AndroidSystem';
+import {GroundTruth} from './GroundTruth';
 
 /** More callbacks than this at one instant mean that a zero-delay timer reschedules itself. */
 const MAX_STEPS_PER_INSTANT = 10_000;
 
 /** Moves virtual time from one due callback to the next, and lets the app finish after each. */
 export class EventLoop {
-  private readonly usedMsByPackageName = new Map<string, number>();
+  readonly groundTruth = new GroundTruth();
   private lastAction: Promise<unknown> = Promise.resolve();
   private readonly system: AndroidSystem;
 
   constructor(system: AndroidSystem) {
     this.system = system;
-  }
-
-  getUsedMs(packageName: string): number {
-    return this.usedMsByPackageName.get(packageName) ?? 0;
   }
 
   /** Runs `action` after all earlier ones, with the app idle before and after it. */
@@ -88,10 +85,11 @@ export class EventLoop {
     if (durationMs === 0) {
       return;
     }
-    for (const packageName of this.system.listPackagesInUse()) {
-      const usedMs = this.getUsedMs(packageName) + durationMs;
-      this.usedMsByPackageName.set(packageName, usedMs);
-    }
+    this.groundTruth.recordPeriod(
+      {start: clock.elapsedMs, end: elapsedMs},
+      this.system.listPackagesInUse(),
+      this.system.overlay.hasCoverWindow(),
+    );
     clock.advanceTime(durationMs, this.isAwake());
     this.system.process?.poll.runDueChecks();
   }

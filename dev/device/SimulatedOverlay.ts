@@ -14,6 +14,7 @@ export class SimulatedOverlay {
   private isStandalone = false;
   private isStartPending = false;
   private reportedStatus: OverlayStatus = {
+    hasCoverWindow: false,
     isActivityVisible: false,
     isStandalone: false,
   };
@@ -31,6 +32,10 @@ export class SimulatedOverlay {
     this.commitChanges = commitChanges;
   }
 
+  hasCoverWindow(): boolean {
+    return this.coverWindowText !== null;
+  }
+
   /** Returns null unless the window is added and the app in front lets it show. */
   getVisibleCoverWindow(): CoverWindowText | null {
     const {faults, permissions} = this.environment;
@@ -41,6 +46,7 @@ export class SimulatedOverlay {
 
   getStatus(): OverlayStatus {
     return {
+      hasCoverWindow: this.hasCoverWindow(),
       isActivityVisible: this.stack.isOverlayActivityVisible,
       isStandalone: this.isStandalone,
     };
@@ -54,6 +60,7 @@ export class SimulatedOverlay {
     }
     this.reportedStatus = this.getStatus();
     if (
+      this.reportedStatus.hasCoverWindow !== previous.hasCoverWindow ||
       this.reportedStatus.isActivityVisible !== previous.isActivityVisible ||
       this.reportedStatus.isStandalone !== previous.isStandalone
     ) {

@@ -56,6 +56,9 @@ export interface Faults {
   failingRemovalCount: number;
   /** Applies to writes and removals. Later storage calls queue behind them. */
   writeDelayMs: number;
+  /** The method of `DeviceServices` that throws synchronously, such as `readClock`. */
+  failingCallName: string | null;
+  failingCallCount: number;
 }
 
 export const NO_FAULTS: Readonly<Faults> = {
@@ -92,6 +95,8 @@ export const NO_FAULTS: Readonly<Faults> = {
   failingWriteCount: 0,
   failingRemovalCount: 0,
   writeDelayMs: 0,
+  failingCallName: null,
+  failingCallCount: 0,
 };
 
 export type CountedFault = Extract<keyof Faults, `${string}Count`>;

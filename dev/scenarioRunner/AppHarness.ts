@@ -12,13 +12,15 @@ export class AppHarness {
 
   private latestCore: Core | null = null;
 
-  constructor(options: DeviceOptions) {
+  /** `onProcessStart` gets each new core before it has loaded its state. */
+  constructor(options: DeviceOptions, onProcessStart?: (core: Core) => void) {
     this.device = new SimulatedDevice(options);
     this.device.installApplication(services => {
       this.latestCore = createCore(services);
       this.latestCore.engine.events.on('saveFailed', () => {
         this.saveErrorCount += 1;
       });
+      onProcessStart?.(this.latestCore);
     });
   }
 

@@ -7,7 +7,7 @@ function logError(error: unknown): void {
 
 /** Connects the engine's events to the device. This works with no screen open. */
 export function addEngineListeners({events, device}: Engine): void {
-  const {notifier, haptics, usageSource} = device;
+  const {notifier, haptics} = device;
   events.on('appBlocked', () => haptics.triggerFeedback('impact'));
   events.on('lockCreated', () => haptics.triggerFeedback('impact'));
   events.on('permissionLost', permission => {
@@ -23,7 +23,6 @@ export function addEngineListeners({events, device}: Engine): void {
     notifier.cancelPermissionNotice().catch(logError);
   });
   events.on('dataErased', () => {
-    usageSource.clearIconCache().catch(logError);
     notifier.cancelPermissionNotice().catch(logError);
   });
   events.on('runFailed', logError);

@@ -11,10 +11,7 @@ import {getChangedSlices, type EngineState} from './engineState';
 import {OverlayController} from './overlay/OverlayController';
 import {RunPipeline, type RunOutcome, type RunRequest} from './RunPipeline';
 import {getNextDeadline} from './scheduling/getNextDeadline';
-import {
-  getPollIntervalMs,
-  IDLE_POLL_INTERVAL_MS,
-} from './scheduling/getPollIntervalMs';
+import {getPollIntervalMs} from './scheduling/getPollIntervalMs';
 import {WakeUpScheduler} from './scheduling/WakeUpScheduler';
 import {ensureCheckpoint} from './stateSteps';
 import {BackgroundWriter} from './storage/BackgroundWriter';
@@ -41,7 +38,8 @@ export class Engine {
   private readonly overlay: OverlayController;
   private readonly pipeline: RunPipeline;
   private readonly wakeUps: WakeUpScheduler;
-  private subscriptions: Unsubscribe[] = [];
+  private pendingSubscriptions: (() => Unsubscribe)[] = [];
+  private readonly subscriptions: Unsubscribe[] = [];
   private syncLoop: Promise<void> | null = null;
   private isSyncRequested = false;
 
@@ -58,32 +56,29 @@ export class Engine {
       this.repository,
       this.usage,
       this.overlay,
+      error => this.reportError(error),
     );
     this.wakeUps = new WakeUpScheduler(device, () => this.requestSync());
   }
 
-  /** Subscribes before the first query, so that no signal is lost in between. */
   start(): void {
     const {usageSource, overlayHost, scheduler} = this.device;
-    this.subscriptions = [
-      usageSource.subscribe(() => this.requestSync()),
-      overlayHost.subscribe(() => {
-        this.overlay.handleHostSignal(this.readElapsedTime());
-        this.requestSync();
-      }),
-      scheduler.subscribeToMaintenanceTask(async () => {
-        this.writer.requestWrite();
-        await this.requestSync();
-        await this.repository.waitForWrites();
-      }),
+    this.pendingSubscriptions = [
+      () => usageSource.subscribe(() => this.requestSync()),
+      () => overlayHost.subscribe(() => this.requestSync()),
+      () =>
+        scheduler.subscribeToMaintenanceTask(async () => {
+          this.writer.requestWrite();
+          await this.requestSync();
+          await this.repository.waitForWrites();
+        }),
     ];
     this.requestSync();
   }
 
   stop(): void {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
-    this.wakeUps.setTimer(null);
-    this.wakeUps.setPollInterval(null);
+    this.wakeUps.stopWakeUps();
   }
 
   /** Queries the usage events and runs. Requests during a query cause one more. Never rejects. */
@@ -113,7 +108,7 @@ export class Engine {
   private async runCommand(request: RunRequest): Promise<CommandResult> {
     const result = await this.executeRun(request);
     if (result === 'failed') {
-      this.events.emit('saveFailed');
+      this.runIsolated(() => this.events.emit('saveFailed'));
     }
     // A tap never waits for a query, so the app in front is checked after it.
     this.requestSync();
@@ -132,7 +127,16 @@ export class Engine {
     this.syncLoop = null;
   }
 
+  /** Comes before the first query, so that no signal is lost. One that throws is tried again. */
+  private subscribeToDevice(): void {
+    this.pendingSubscriptions = this.pendingSubscriptions.filter(
+      subscribe =>
+        !this.runIsolated(() => this.subscriptions.push(subscribe())),
+    );
+  }
+
   private async syncUsage(): Promise<void> {
+    this.subscribeToDevice();
     if (this.store.getState().loadStatus !== 'ready') {
       await this.executeRun({kind: 'enforcement', command: state => state});
     }
@@ -156,7 +160,9 @@ export class Engine {
         return {previous, ...outcome};
       });
       if (run) {
-        emitStateEvents(this.events, run.previous, run.state);
+        this.runIsolated(() =>
+          emitStateEvents(this.events, run.previous, run.state),
+        );
       }
       return run?.result ?? 'failed';
     } catch (error) {
@@ -187,34 +193,58 @@ export class Engine {
     };
   }
 
+  /** No step depends on another, so one that throws does not keep the others from running. */
   private commitRun(
     previous: EngineState,
     {state, situation, storedState}: RunOutcome,
   ): void {
-    this.store.dispatch(
-      stateCommitted(getChangedSlices(this.store.getState(), state)),
-    );
+    const changedSlices = getChangedSlices(this.store.getState(), state);
+    this.runIsolated(() => this.store.dispatch(stateCommitted(changedSlices)));
     if (storedState) {
       this.writer.recordWrite(storedState);
     }
     this.writer.writeIfDue(storedState ?? previous, state);
 
-    const deadline = getNextDeadline(
-      state,
-      situation,
-      this.overlay.getNextDeadline(state),
+    this.runIsolated(() => {
+      const deadline = getNextDeadline(
+        state,
+        situation,
+        this.overlay.getNextDeadline(state),
+      );
+      this.wakeUps.setTimer(
+        deadline === null ? null : deadline - this.readElapsedTime(),
+      );
+    });
+    this.runIsolated(() =>
+      this.wakeUps.setPollInterval(getPollIntervalMs(state, situation)),
     );
-    this.wakeUps.setTimer(
-      deadline === null ? null : deadline - this.readElapsedTime(),
-    );
-    this.wakeUps.setPollInterval(getPollIntervalMs(state, situation));
-    this.wakeUps.updateBackgroundWork(state);
+    this.runIsolated(() => this.wakeUps.updateBackgroundWork(state));
   }
 
-  /** The lost reading is replayed from the checkpoint at the next poll. */
+  /** Returns whether `step` ran without throwing. */
+  private runIsolated(step: () => void): boolean {
+    try {
+      step();
+      return true;
+    } catch (error) {
+      this.reportError(error);
+      return false;
+    }
+  }
+
+  /** The lost reading is replayed from the checkpoint at the next run. */
   private recoverFromError(error: unknown): void {
     this.usage.resetCursor();
-    this.wakeUps.setTimer(IDLE_POLL_INTERVAL_MS);
-    this.events.emit('runFailed', error);
+    this.reportError(error);
+  }
+
+  /** Never throws: an uncaught error would end the process, and a rejection the sync loop. */
+  private reportError(error: unknown): void {
+    try {
+      this.wakeUps.scheduleRetry();
+      this.events.emit('runFailed', error);
+    } catch (reportingError) {
+      console.error(error, reportingError);
+    }
   }
 }

@@ -13,7 +13,11 @@ import {
   updatePermissions,
 } from './stateSteps';
 import type {RecordRepository} from './storage/RecordRepository';
-import type {QueryResult, UsageMonitor} from './usage/UsageMonitor';
+import {
+  isAnswerFresh,
+  type QueryResult,
+  type UsageMonitor,
+} from './usage/UsageMonitor';
 
 /** What starts a run: the answer to a query, or a user's command. */
 export type RunRequest =
@@ -35,6 +39,7 @@ export class RunPipeline {
     private readonly repository: RecordRepository,
     private readonly usage: UsageMonitor,
     private readonly overlay: OverlayController,
+    private readonly onError: (error: unknown) => void,
   ) {}
 
   async computeNextState(
@@ -72,7 +77,12 @@ export class RunPipeline {
     const storedState =
       request.kind === 'edit' && result === 'applied' ? state : null;
 
-    state = await this.overlay.updateOverlay(state, situation);
+    try {
+      state = await this.overlay.updateOverlay(state, situation);
+    } catch (error) {
+      // The run goes on, since an edit is stored already and usage must still be counted.
+      this.onError(error);
+    }
     state = updatePermissions(state, {
       usage: situation.hasUsageAccess,
       overlay: situation.hasOverlay && !this.overlay.isWindowDenied,
@@ -87,10 +97,11 @@ export class RunPipeline {
       ...overlayHost.readOverlayStatus(),
       calendar: createCalendar(state.time.wallOffsetMs, clock),
       packagesInUse: this.usage.packagesInUse,
-      packagesBehindOverlay: this.usage.packagesBehindOverlay,
+      foreground: this.usage.foreground,
       lastQueryOutcome: this.usage.lastOutcome,
       isForegroundFresh:
-        request.kind === 'query' && request.result.outcome === 'fresh',
+        request.kind === 'query' &&
+        isAnswerFresh(request.result, state.time.nowAt),
       hasUsageAccess:
         this.usage.lastOutcome !== 'denied' && usageSource.hasUsageAccess(),
       hasOverlay: usageSource.hasOverlay(),
@@ -102,6 +113,8 @@ export class RunPipeline {
     if (!selectIsEraseDue(state)) {
       return state;
     }
+    // The icons go first, because the pending change that would retry them goes with the keys.
+    await this.device.usageSource.clearIconCache().catch(this.onError);
     return (await this.repository.eraseAll()) ? clearRecords(state) : state;
   }
 }

@@ -11,7 +11,7 @@ export type EngineEvents = {
   permissionsRestored: undefined;
   dataErased: undefined;
   saveFailed: undefined;
-  /** A run threw. The engine tries again at the next poll. */
+  /** A run, a device call or a listener threw. The engine runs again 5 s later. */
   runFailed: unknown;
 };
 
@@ -20,16 +20,6 @@ export function emitStateEvents(
   previous: EngineState,
   next: EngineState,
 ): void {
-  if (next.overlay.appId !== null && previous.overlay.appId === null) {
-    events.emit('appBlocked', next.overlay.appId);
-  }
-  const latestLock = next.locks[next.locks.length - 1];
-  if (
-    latestLock?.startsAt === next.time.nowAt &&
-    !previous.locks.includes(latestLock)
-  ) {
-    events.emit('lockCreated');
-  }
   if (
     previous.notice.isArmed &&
     !next.notice.isArmed &&
@@ -43,5 +33,16 @@ export function emitStateEvents(
   // Only an erase empties the list: every other change stays in it as history.
   if (previous.pendingChanges.length > 0 && next.pendingChanges.length === 0) {
     events.emit('dataErased');
+  }
+  // These two come last: a listener that throws ends the function, and they matter least.
+  if (next.overlay.appId !== null && previous.overlay.appId === null) {
+    events.emit('appBlocked', next.overlay.appId);
+  }
+  const latestLock = next.locks[next.locks.length - 1];
+  if (
+    latestLock?.startsAt === next.time.nowAt &&
+    !previous.locks.includes(latestLock)
+  ) {
+    events.emit('lockCreated');
   }
 }

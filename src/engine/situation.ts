@@ -1,3 +1,4 @@
+import type {Foreground} from '../entities/Foreground';
 import type {DeviceStatus, OverlayStatus} from '../shared/device';
 import type {Calendar} from '../shared/lib/time';
 import type {QueryOutcome} from './usage/UsageMonitor';
@@ -7,7 +8,7 @@ export interface Situation extends DeviceStatus, OverlayStatus {
   calendar: Calendar;
   /** As of the last successful query. */
   packagesInUse: readonly string[];
-  packagesBehindOverlay: readonly string[];
+  foreground: Foreground;
   lastQueryOutcome: QueryOutcome;
   /** This run follows a prompt answer, so `packagesInUse` is safe to cover. */
   isForegroundFresh: boolean;

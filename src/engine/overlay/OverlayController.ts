@@ -5,8 +5,13 @@ import {
   recordBlockPresence,
   selectAnswerableBlock,
 } from '../../entities/Block';
+import {hasResumedSince} from '../../entities/Foreground';
 import {i18n} from '../../shared/config/i18n';
-import {PermissionDeniedError, type OverlayHost} from '../../shared/device';
+import {
+  PermissionDeniedError,
+  type OverlayHost,
+  type OverlayStatus,
+} from '../../shared/device';
 import {
   SECOND_MS,
   type ElapsedTime,
@@ -14,7 +19,7 @@ import {
 } from '../../shared/lib/time';
 import type {EngineState} from '../engineState';
 import type {Situation} from '../situation';
-import {MAX_EVENT_DELAY_MS} from '../usage/UsageReader';
+import {MAX_EVENT_DELAY_MS} from '../usage/queryEvents';
 import {planOverlay, type OverlayPlan} from './planOverlay';
 
 const SHOW_RETRY_INTERVAL_MS = SECOND_MS;
@@ -25,7 +30,12 @@ export class OverlayController {
   /** Android refused the cover window although the permission reads as granted. */
   isWindowDenied = false;
 
-  private cover: Interval | null = null;
+  private coverStartAt: ElapsedTime | null = null;
+  private endedCovers: Interval[] = [];
+  private lastStatus: OverlayStatus | null = null;
+  /** When the overlay last showed that the user had left the app in front. */
+  private leftAt: ElapsedTime = -Infinity;
+  private lastShowAt: ElapsedTime = -Infinity;
   private nextShowAt: ElapsedTime = -Infinity;
   private presence: {
     appId: string;
@@ -35,19 +45,11 @@ export class OverlayController {
 
   constructor(private readonly host: OverlayHost) {}
 
-  /** The current or latest period with the cover window up. */
-  getCoverIntervals(): Interval[] {
-    return this.cover ? [this.cover] : [];
-  }
-
-  /**
-   * Called at each signal of the host. When the user has left a covered app, its pause event may
-   * not be readable yet, and showing the overlay again would cover the home screen.
-   */
-  handleHostSignal(nowAt: ElapsedTime): void {
-    if (this.isCoverUp() && !this.host.readOverlayStatus().isActivityVisible) {
-      this.nextShowAt = nowAt + MAX_EVENT_DELAY_MS;
-    }
+  /** The periods with the cover window up that a reading can still reach. */
+  getCoverIntervals(): readonly Interval[] {
+    return this.coverStartAt === null
+      ? this.endedCovers
+      : [...this.endedCovers, {start: this.coverStartAt, end: Infinity}];
   }
 
   /** Credits the time since the last run to the block that was on screen. */
@@ -56,6 +58,7 @@ export class OverlayController {
       return state;
     }
     const {appId, sinceAt, isReadable} = this.presence;
+    this.presence.sinceAt = state.time.nowAt;
     return recordBlockPresence(
       state,
       appId,
@@ -68,7 +71,13 @@ export class OverlayController {
     state: EngineState,
     situation: Situation,
   ): Promise<EngineState> {
-    const plan = planOverlay(state, situation, this.isCoverUp());
+    this.recordStatus(state, situation);
+    const packagesInUse = this.excludeLeftPackages(state, situation);
+    const plan = planOverlay(
+      state,
+      {...situation, packagesInUse},
+      this.isCoverUp(),
+    );
     if (
       !plan ||
       (plan.needsCover && !(await this.showCover(state, situation, plan)))
@@ -77,7 +86,7 @@ export class OverlayController {
     }
     if (!plan.needsCover && this.isCoverUp()) {
       this.host.hideCoverWindow();
-      this.endCover(state.time.nowAt);
+      this.endCover(state);
     }
 
     const {appId, needsCover} = plan;
@@ -95,6 +104,14 @@ export class OverlayController {
 
   /** When the overlay next needs a run. Infinity for never. */
   getNextDeadline(state: EngineState): ElapsedTime {
+    const certainAt = this.leftAt + MAX_EVENT_DELAY_MS;
+    return Math.min(
+      certainAt > state.time.nowAt ? certainAt : Infinity,
+      this.getPresenceDeadline(state),
+    );
+  }
+
+  private getPresenceDeadline(state: EngineState): ElapsedTime {
     if (this.isCoverUp()) {
       return this.nextShowAt;
     }
@@ -108,14 +125,48 @@ export class OverlayController {
   }
 
   private isCoverUp(): boolean {
-    return this.cover?.end === Infinity;
+    return this.coverStartAt !== null;
   }
 
-  private endCover(nowAt: ElapsedTime): void {
-    this.cover = this.cover && {
-      start: this.cover.start,
-      end: Math.min(this.cover.end, nowAt),
-    };
+  /** Notes what the user has done to the overlay since the last run. */
+  private recordStatus(state: EngineState, situation: Situation): void {
+    const {nowAt} = state.time;
+    const {hasCoverWindow, isActivityVisible, isStandalone} = situation;
+    if (this.isCoverUp() && !hasCoverWindow) {
+      this.endCover(state);
+      this.leftAt = nowAt;
+    } else if (isStandalone && !this.lastStatus?.isStandalone) {
+      this.leftAt = nowAt;
+    } else if (
+      this.isCoverUp() &&
+      this.lastStatus?.isActivityVisible &&
+      !isActivityVisible
+    ) {
+      // The user may have gone Home. The window stays, but the activity must not follow them.
+      this.nextShowAt = nowAt + MAX_EVENT_DELAY_MS;
+    }
+    this.lastStatus = situation;
+    this.isWindowDenied &&= situation.hasOverlay;
+  }
+
+  /** The pause of an app that the user has just left may not be readable yet. */
+  private excludeLeftPackages(
+    state: EngineState,
+    {packagesInUse, foreground}: Situation,
+  ): readonly string[] {
+    return state.time.nowAt >= this.leftAt + MAX_EVENT_DELAY_MS
+      ? packagesInUse
+      : packagesInUse.filter(packageName =>
+          hasResumedSince(foreground, packageName, this.leftAt),
+        );
+  }
+
+  private endCover({time, checkpoint}: EngineState): void {
+    const oldestAt = checkpoint.settledAt - MAX_EVENT_DELAY_MS;
+    this.endedCovers = this.getCoverIntervals()
+      .filter(({end}) => end > oldestAt)
+      .map(({start, end}) => ({start, end: Math.min(end, time.nowAt)}));
+    this.coverStartAt = null;
     this.nextShowAt = -Infinity;
   }
 
@@ -126,7 +177,10 @@ export class OverlayController {
     {appId}: OverlayPlan,
   ): Promise<boolean> {
     const {nowAt} = state.time;
-    const isShowDue = nowAt >= this.nextShowAt || appId !== state.overlay.appId;
+    const isShowDue =
+      nowAt >= this.nextShowAt ||
+      appId !== state.overlay.appId ||
+      hasResumedSince(situation.foreground, appId, this.lastShowAt + 1);
     if (!situation.isForegroundFresh || !isShowDue) {
       return true;
     }
@@ -146,8 +200,9 @@ export class OverlayController {
       return false;
     }
     this.isWindowDenied = false;
+    this.lastShowAt = nowAt;
     this.nextShowAt = nowAt + SHOW_RETRY_INTERVAL_MS;
-    this.cover = this.isCoverUp() ? this.cover : {start: nowAt, end: Infinity};
+    this.coverStartAt ??= nowAt;
     return true;
   }
 
@@ -156,11 +211,11 @@ export class OverlayController {
     if (
       state.overlay.appId !== null ||
       situation.isActivityVisible ||
-      this.isCoverUp()
+      situation.hasCoverWindow
     ) {
       this.host.hideBlockOverlay();
     }
-    this.endCover(state.time.nowAt);
+    this.endCover(state);
     this.presence = null;
     return state.overlay.appId === null
       ? state

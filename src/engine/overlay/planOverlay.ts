@@ -50,7 +50,8 @@ export function planOverlay(
   // The overlay's own activity pauses the blocked app. That pause must not dismiss it.
   const isStillShown =
     appId !== null &&
-    (situation.isStandalone || situation.packagesBehindOverlay.includes(appId));
+    (situation.isStandalone ||
+      situation.foreground.packagesBehindOverlay.includes(appId));
   return isStillShown && shouldBlock(state, situation, appId)
     ? {appId, needsCover: false}
     : null;

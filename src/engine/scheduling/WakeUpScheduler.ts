@@ -2,10 +2,12 @@ import {selectPendingChanges} from '../../entities/PendingChange';
 import {selectWatchedApps} from '../../entities/WatchedApp';
 import type {DeviceServices, TimerId} from '../../shared/device';
 import type {EngineState} from '../engineState';
+import {IDLE_POLL_INTERVAL_MS} from './getPollIntervalMs';
 
 /** Owns everything that wakes the engine: the deadline timer, the native poll, the service and the task. */
 export class WakeUpScheduler {
   private timerId: TimerId | null = null;
+  private retryTimerId: TimerId | null = null;
   // Undefined until the first run, which must always tell the native side.
   private pollIntervalMs: number | null | undefined;
   private needsService: boolean | undefined;
@@ -19,13 +21,34 @@ export class WakeUpScheduler {
   /** Replaces the deadline timer. Null cancels it. */
   setTimer(delayMs: number | null): void {
     const {scheduler} = this.device;
-    if (this.timerId !== null) {
-      scheduler.cancelTimer(this.timerId);
-    }
+    const previousId = this.timerId;
     this.timerId =
       delayMs === null
         ? null
         : scheduler.scheduleTimer(Math.max(1, delayMs), this.onTimer);
+    if (previousId !== null) {
+      scheduler.cancelTimer(previousId);
+    }
+  }
+
+  /** Wakes the engine 5 s after an error, whatever becomes of the deadline timer. */
+  scheduleRetry(): void {
+    this.retryTimerId ??= this.device.scheduler.scheduleTimer(
+      IDLE_POLL_INTERVAL_MS,
+      () => {
+        this.retryTimerId = null;
+        this.onTimer();
+      },
+    );
+  }
+
+  stopWakeUps(): void {
+    this.setTimer(null);
+    this.setPollInterval(null);
+    if (this.retryTimerId !== null) {
+      this.device.scheduler.cancelTimer(this.retryTimerId);
+      this.retryTimerId = null;
+    }
   }
 
   setPollInterval(intervalMs: number | null): void {

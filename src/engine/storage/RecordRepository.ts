@@ -9,13 +9,16 @@ import {
   splitIntoGroups,
   type RecordGroups,
 } from './recordGroups';
+import {repairState} from './repairState';
 
 const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 /** Resolves with whether `operation` succeeded at the first or second attempt. */
 function runWithRetry(operation: () => Promise<void>): Promise<boolean> {
-  return operation()
-    .catch(operation)
+  // The async wrapper turns a synchronous exception into a rejection.
+  const tryOperation = async (): Promise<void> => operation();
+  return tryOperation()
+    .catch(tryOperation)
     .then(
       () => true,
       () => false,
@@ -45,9 +48,10 @@ export class RecordRepository {
       if (group.status === 'newerVersion') {
         return null;
       }
-      if (group.status === 'valid') {
+      if (group.value !== undefined) {
         validGroups.set(key, group.value);
-      } else {
+      }
+      if (group.status === 'unreadable') {
         unreadableKeys.push(key);
         this.unsavedCopies[`${UNREADABLE_KEY_PREFIX}${copyCount}/${key}`] =
           text;
@@ -59,14 +63,7 @@ export class RecordRepository {
     for (const key of unreadableKeys) {
       this.savedGroups.set(key, null);
     }
-    return unreadableKeys.length === 0
-      ? state
-      : {
-          ...state,
-          unreadableKeys: [
-            ...new Set([...state.unreadableKeys, ...unreadableKeys]),
-          ],
-        };
+    return repairState(state, unreadableKeys);
   }
 
   /** Writes every changed group in one transaction. Resolves with whether that succeeded. */

@@ -1,5 +1,5 @@
 import {z} from 'zod/v3';
-import {dayUsageSchema} from '../../entities/DailyUsage';
+import {dayUsageSchema, EMPTY_DAY} from '../../entities/DailyUsage';
 import {inventorySchema} from '../../entities/KeepItem';
 import {locksSchema} from '../../entities/Lock';
 import {pendingChangesSchema} from '../../entities/PendingChange';
@@ -46,7 +46,8 @@ export type RecordGroups = Map<string, unknown>;
 
 export type ParsedGroup =
   | {status: 'valid'; value: unknown}
-  | {status: 'unreadable'}
+  /** `value` holds the valid part of the group, or is undefined. */
+  | {status: 'unreadable'; value: unknown}
   | {status: 'newerVersion'};
 
 const envelopeSchema = z.object({
@@ -54,26 +55,67 @@ const envelopeSchema = z.object({
   data: z.unknown(),
 });
 
+export function isUsageKey(key: string): boolean {
+  return key.startsWith(USAGE_KEY_PREFIX);
+}
+
 export function isGroupKey(key: string): boolean {
-  return key in SLICE_SCHEMAS || key.startsWith(USAGE_KEY_PREFIX);
+  return key in SLICE_SCHEMAS || isUsageKey(key);
 }
 
 export function serializeGroup(value: unknown): string {
   return JSON.stringify({version: FORMAT_VERSION, data: value});
 }
 
-export function parseGroup(key: string, text: string): ParsedGroup {
-  const schema = key.startsWith(USAGE_KEY_PREFIX)
-    ? dayUsageSchema
-    : SLICE_SCHEMAS[key as StoredSliceName];
+function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
   try {
-    const {version, data} = envelopeSchema.parse(JSON.parse(text));
-    return version > FORMAT_VERSION
-      ? {status: 'newerVersion'}
-      : {status: 'valid', value: schema.parse(data)};
+    return envelopeSchema.parse(JSON.parse(text));
   } catch {
-    return {status: 'unreadable'};
+    return null;
   }
+}
+
+/** Keeps the records or fields of `data` that are valid by themselves, on top of `defaultValue`. */
+function salvageGroup(
+  schema: z.ZodType,
+  defaultValue: object,
+  data: object,
+): unknown {
+  if (Array.isArray(defaultValue)) {
+    return Object.values(data).flatMap(
+      item => schema.safeParse([item]).data ?? [],
+    );
+  }
+  return Object.entries(data).reduce(
+    (value, [name, field]) =>
+      schema.safeParse({...value, [name]: field}).data ?? value,
+    defaultValue,
+  );
+}
+
+export function parseGroup(key: string, text: string): ParsedGroup {
+  const envelope = parseEnvelope(text);
+  if (!envelope) {
+    return {status: 'unreadable', value: undefined};
+  }
+  if (envelope.version > FORMAT_VERSION) {
+    return {status: 'newerVersion'};
+  }
+  const {data} = envelope;
+  const name = key as StoredSliceName;
+  const isUsage = isUsageKey(key);
+  const schema = isUsage ? dayUsageSchema : SLICE_SCHEMAS[name];
+  const result = schema.safeParse(data);
+  if (result.success) {
+    return {status: 'valid', value: result.data};
+  }
+  // The fields of a checkpoint mean nothing apart.
+  const canSalvage = typeof data === 'object' && data && key !== 'checkpoint';
+  const defaultValue = isUsage ? EMPTY_DAY : INITIAL_STATE[name];
+  return {
+    status: 'unreadable',
+    value: canSalvage ? salvageGroup(schema, defaultValue, data) : undefined,
+  };
 }
 
 export function splitIntoGroups(state: EngineState): RecordGroups {
@@ -85,12 +127,12 @@ export function splitIntoGroups(state: EngineState): RecordGroups {
   ]);
 }
 
-/** Builds a state from groups that `parseGroup` found valid. A missing group keeps its default. */
+/** Builds a state from values from `parseGroup`. A missing group keeps its default. */
 export function joinGroups(groups: RecordGroups): EngineState {
   const slices: Record<string, unknown> = {};
   const dailyUsage: Record<string, unknown> = {};
   for (const [key, value] of groups) {
-    if (key.startsWith(USAGE_KEY_PREFIX)) {
+    if (isUsageKey(key)) {
       dailyUsage[key.slice(USAGE_KEY_PREFIX.length)] = value;
     } else {
       slices[key] = value;

@@ -1,7 +1,8 @@
+import {EMPTY_FOREGROUND, type Foreground} from '../../entities/Foreground';
 import {getElapsedTime} from '../../entities/Time';
 import {getWatchPeriod, selectWatchedApps} from '../../entities/WatchedApp';
 import {PermissionDeniedError, type DeviceServices} from '../../shared/device';
-import {createCalendar} from '../../shared/lib/time';
+import {createCalendar, type ElapsedTime} from '../../shared/lib/time';
 import type {EngineState} from '../engineState';
 import {UsageReader, type ForegroundReading} from './UsageReader';
 
@@ -15,11 +16,23 @@ export interface QueryResult {
   reading: ForegroundReading | null;
 }
 
+/** An answer also ages while its run waits for the mutex, behind the write of an edit. */
+export function isAnswerFresh(
+  {outcome, reading}: QueryResult,
+  nowAt: ElapsedTime,
+): boolean {
+  return (
+    outcome === 'fresh' &&
+    reading !== null &&
+    nowAt - reading.answeredAt <= MAX_FRESH_LATENCY_MS
+  );
+}
+
 /** Decides whether to query, and remembers what the last query said about the foreground. */
 export class UsageMonitor {
   lastOutcome: QueryOutcome = 'fresh';
   packagesInUse: readonly string[] = [];
-  packagesBehindOverlay: readonly string[] = [];
+  foreground: Foreground = EMPTY_FOREGROUND;
 
   private readonly reader: UsageReader;
 
@@ -37,7 +50,7 @@ export class UsageMonitor {
     this.lastOutcome = result.outcome;
     if (result.outcome !== 'failed') {
       this.packagesInUse = result.reading?.packagesInUse ?? [];
-      this.packagesBehindOverlay = result.reading?.packagesBehindOverlay ?? [];
+      this.foreground = result.reading?.foreground ?? EMPTY_FOREGROUND;
     }
     if (result.outcome === 'denied') {
       this.reader.resetCursor();
@@ -46,8 +59,7 @@ export class UsageMonitor {
   }
 
   private async runQuery(state: EngineState): Promise<QueryResult> {
-    const {clock, usageSource} = this.device;
-    if (!usageSource.hasUsageAccess()) {
+    if (!this.device.usageSource.hasUsageAccess()) {
       return {outcome: 'denied', reading: null};
     }
     const isAnyAppUnsettled = Object.values(state.watchedApps).some(
@@ -62,8 +74,7 @@ export class UsageMonitor {
         app => app.needsBackfill,
       );
       const reading = await this.reader.readUsage(state, needsHistory);
-      const latencyMs =
-        getElapsedTime(state.checkpoint, clock.readClock()) - reading.untilAt;
+      const latencyMs = reading.answeredAt - reading.untilAt;
       // A second slow answer is accepted, or a slow phone would never block.
       const isSlow =
         latencyMs > MAX_FRESH_LATENCY_MS && this.lastOutcome !== 'slow';
@@ -78,13 +89,16 @@ export class UsageMonitor {
 
   private createEmptyReading(state: EngineState): ForegroundReading {
     const {clock} = this.device;
+    const nowAt = getElapsedTime(state.checkpoint, clock.readClock());
     return {
-      untilAt: getElapsedTime(state.checkpoint, clock.readClock()),
+      untilAt: nowAt,
+      answeredAt: nowAt,
+      historyAnchor: null,
       useIntervals: new Map(),
       overlap: null,
       calendar: createCalendar(state.time.wallOffsetMs, clock),
       packagesInUse: [],
-      packagesBehindOverlay: [],
+      foreground: EMPTY_FOREGROUND,
     };
   }
 }

@@ -1,38 +1,42 @@
 import {
   EMPTY_FOREGROUND,
   getPackagesInUse,
-  isSameActivity,
   normalizeEvents,
   replayEvents,
   type Foreground,
   type ForegroundEvent,
   type UseIntervals,
 } from '../../entities/Foreground';
-import {getCurrentTime, type CurrentTime} from '../../entities/Time';
+import {
+  getCurrentTime,
+  type CurrentTime,
+  type HistoryAnchor,
+} from '../../entities/Time';
 import type {UsageReading} from '../../entities/Usage';
 import type {DeviceServices} from '../../shared/device';
 import {
   createCalendar,
   DAY_MS,
-  SECOND_MS,
   type Calendar,
   type ElapsedTime,
 } from '../../shared/lib/time';
 import type {EngineState} from '../engineState';
-import {queryEvents} from './queryEvents';
-import {StaleEventFilter} from './StaleEventFilter';
-
-/** An event can become readable this long after it happened. */
-export const MAX_EVENT_DELAY_MS = 3 * SECOND_MS;
+import {
+  alignAfterMissedChange,
+  displaceAnchor,
+  EventHistory,
+  updateAnchor,
+  type ClockChange,
+} from './EventHistory';
+import {MAX_EVENT_AGE_MS, MAX_EVENT_DELAY_MS} from './queryEvents';
 
 /** How far back the event that resumed the app in front can lie. */
 const FOREGROUND_LOOKBACK_MS = 3 * DAY_MS;
-/** Longer than Android keeps events. */
-const MAX_LOOKBACK_MS = 14 * DAY_MS;
 
 export interface ForegroundReading extends UsageReading {
+  answeredAt: ElapsedTime;
+  foreground: Foreground;
   packagesInUse: readonly string[];
-  packagesBehindOverlay: readonly string[];
 }
 
 /** Where the next query starts. No late event can change `foreground`, which holds at `startAt`. */
@@ -41,8 +45,13 @@ interface Cursor {
   foreground: Foreground;
   /** The use after `startAt`, as last read. */
   useIntervals: UseIntervals;
-  lastEvent: ForegroundEvent | undefined;
   time: CurrentTime;
+}
+
+interface Query {
+  time: CurrentTime;
+  anchor: HistoryAnchor;
+  clockChange: ClockChange;
 }
 
 interface EventBatch {
@@ -50,14 +59,30 @@ interface EventBatch {
   startAt: ElapsedTime;
   /** The events before this time are final. */
   finalUntilAt: ElapsedTime;
+  anchor: HistoryAnchor;
+}
+
+/** Android 9 and earlier record no start-up event. */
+function addStartupEvent(
+  {events, startAt}: EventBatch,
+  bootAt: ElapsedTime,
+): ForegroundEvent[] {
+  return bootAt < startAt
+    ? events
+    : [
+        {type: 'startup', at: bootAt, packageName: '', className: ''},
+        ...events,
+      ];
 }
 
 /** Turns Android's usage events into readings. It keeps nothing that the event history cannot rebuild. */
 export class UsageReader {
   private cursor: Cursor | null = null;
-  private readonly staleEvents = new StaleEventFilter();
+  private readonly history: EventHistory;
 
-  constructor(private readonly device: DeviceServices) {}
+  constructor(private readonly device: DeviceServices) {
+    this.history = new EventHistory(device);
+  }
 
   /** Makes the next reading replay the history from the stored checkpoint. */
   resetCursor(): void {
@@ -72,56 +97,67 @@ export class UsageReader {
     const {clock, usageSource} = this.device;
     const clockReading = clock.readClock();
     const time = getCurrentTime(state, clockReading, clock);
-    const isCursorUsable =
-      !needsHistory &&
-      this.cursor !== null &&
-      time.nowAt - this.cursor.startAt < DAY_MS;
-    const cursor = isCursorUsable ? this.cursor : null;
+    const anchor = state.checkpoint.historyAnchor ?? {
+      wallOffsetMs: time.wallOffsetMs,
+      lastEvent: null,
+      staleUntilAt: null,
+    };
+    const clockChange = await this.history.detectClockChange(anchor, time);
+    const bootAt = time.nowAt - clockReading.monotonicMs;
+    const query = {time, anchor, clockChange};
+    const cursor = needsHistory ? null : this.getUsableCursor(state, query);
     const batch = cursor
-      ? await this.queryRecentEvents(cursor, time)
-      : await this.queryHistory(
-          state.checkpoint.settledAt,
-          time,
-          time.nowAt - clockReading.monotonicMs,
-        );
-    if (
-      getCurrentTime({...state, time}, clock.readClock(), clock)
-        .wallOffsetMs !== time.wallOffsetMs
-    ) {
+      ? await this.queryRecentEvents(cursor, query)
+      : await this.queryHistory(state.checkpoint.settledAt, bootAt, query);
+    const answerTime = getCurrentTime(
+      {...state, time},
+      clock.readClock(),
+      clock,
+    );
+    if (answerTime.wallOffsetMs !== time.wallOffsetMs) {
       throw new Error('The wall clock moved during the query');
     }
 
     const {homePackageName} = usageSource.readDeviceStatus();
-    const events = normalizeEvents(batch.events);
     const finalUntilAt = Math.max(batch.startAt, batch.finalUntilAt);
     const {foreground, useIntervals, finalForeground} = replayEvents(
       cursor?.foreground ?? EMPTY_FOREGROUND,
-      events,
+      normalizeEvents(addStartupEvent(batch, bootAt)),
       {start: batch.startAt, end: time.nowAt, finalUntilAt},
       homePackageName,
     );
     const calendar = this.getCalendar(time);
-    const lastEvent =
-      events.filter(event => event.type !== 'startup').pop() ??
-      cursor?.lastEvent;
     this.cursor = {
       startAt: finalUntilAt,
       foreground: finalForeground,
       useIntervals,
-      lastEvent,
       time,
     };
     return {
       untilAt: time.nowAt,
+      answeredAt: answerTime.nowAt,
       useIntervals,
       overlap: cursor && {
         startAt: cursor.startAt,
         useIntervals: cursor.useIntervals,
       },
       calendar,
+      historyAnchor: batch.anchor,
+      foreground,
       packagesInUse: getPackagesInUse(foreground, homePackageName),
-      packagesBehindOverlay: foreground.packagesBehindOverlay,
     };
+  }
+
+  private getUsableCursor(
+    state: EngineState,
+    {time, anchor, clockChange}: Query,
+  ): Cursor | null {
+    // If an earlier run saw the change, events of both clocks follow the cursor.
+    const hasMixedClocks =
+      clockChange === 'unshifted' &&
+      state.time.wallOffsetMs !== anchor.wallOffsetMs;
+    const isRecent = time.nowAt - (this.cursor?.startAt ?? -Infinity) < DAY_MS;
+    return isRecent && !hasMixedClocks ? this.cursor : null;
   }
 
   /**
@@ -144,87 +180,58 @@ export class UsageReader {
 
   private async queryHistory(
     settledAt: ElapsedTime,
-    time: CurrentTime,
     bootAt: ElapsedTime,
+    query: Query,
   ): Promise<EventBatch> {
-    const {nowAt, wallOffsetMs} = time;
+    const {nowAt, wallOffsetMs} = query.time;
+    const anchor =
+      query.clockChange === 'unshifted'
+        ? alignAfterMissedChange(query.anchor, query.time, bootAt >= settledAt)
+        : {...query.anchor, wallOffsetMs};
+    const finalUntilAt = nowAt - MAX_EVENT_DELAY_MS;
+    await this.history.markStaleEvents(finalUntilAt, anchor);
+
     const startAt = Math.max(
       settledAt - FOREGROUND_LOOKBACK_MS,
-      nowAt - MAX_LOOKBACK_MS,
+      nowAt - MAX_EVENT_AGE_MS,
     );
-    await this.markFutureEvents(nowAt + MAX_EVENT_DELAY_MS, time);
-    const events = await queryEvents(
-      this.device,
-      {start: startAt, end: nowAt + MAX_EVENT_DELAY_MS},
+    // Stale events in the past cannot be told from new ones, so that part of the past is skipped.
+    const staleUntilAt = anchor.staleUntilAt ?? -Infinity;
+    const trustedStartAt =
+      staleUntilAt - MAX_EVENT_AGE_MS < nowAt
+        ? Math.max(startAt, Math.min(staleUntilAt + 1, finalUntilAt))
+        : startAt;
+    const events = await this.history.readEvents(
+      {start: trustedStartAt, end: nowAt + MAX_EVENT_DELAY_MS},
       wallOffsetMs,
     );
-    // Android 9 and earlier record no start-up event.
-    const startup: ForegroundEvent = {
-      type: 'startup',
-      at: bootAt,
-      packageName: '',
-      className: '',
-    };
     return {
-      events: [startup, ...this.staleEvents.removeStale(events, wallOffsetMs)],
+      events,
       startAt,
-      finalUntilAt: nowAt - MAX_EVENT_DELAY_MS,
+      finalUntilAt,
+      anchor: updateAnchor(anchor, events, wallOffsetMs),
     };
   }
 
   private async queryRecentEvents(
-    cursor: Cursor,
-    time: CurrentTime,
+    {startAt}: Cursor,
+    {time, anchor, clockChange}: Query,
   ): Promise<EventBatch> {
-    const {nowAt} = time;
-    const isHistoryAligned =
-      cursor.time.wallOffsetMs === time.wallOffsetMs ||
-      (await this.hasHistoryShifted(cursor, time));
-    const {wallOffsetMs} = isHistoryAligned ? time : cursor.time;
-    const events = this.staleEvents.removeStale(
-      await queryEvents(
-        this.device,
-        {start: cursor.startAt, end: nowAt + MAX_EVENT_DELAY_MS},
-        wallOffsetMs,
-      ),
+    const isUnshifted = clockChange === 'unshifted';
+    const {wallOffsetMs} = isUnshifted ? anchor : time;
+    const events = await this.history.readEvents(
+      {start: startAt, end: time.nowAt + MAX_EVENT_DELAY_MS},
       wallOffsetMs,
     );
-    if (isHistoryAligned) {
-      return {
-        events,
-        startAt: cursor.startAt,
-        finalUntilAt: nowAt - MAX_EVENT_DELAY_MS,
-      };
+    const readAnchor = updateAnchor(anchor, events, wallOffsetMs);
+    const nextAnchor = isUnshifted
+      ? displaceAnchor(readAnchor, time)
+      : readAnchor;
+    if (clockChange !== 'none') {
+      await this.history.markStaleEvents(time.nowAt, nextAnchor);
     }
-    // These events carry the old clock's times, so the next query cannot overlap them.
-    await this.markFutureEvents(nowAt, time);
-    return {events, startAt: cursor.startAt, finalUntilAt: nowAt};
-  }
-
-  /** After a clock change, tells whether the last known event has moved with the clock. */
-  private async hasHistoryShifted(
-    {lastEvent}: Cursor,
-    {wallOffsetMs}: CurrentTime,
-  ): Promise<boolean> {
-    if (!lastEvent) {
-      return true;
-    }
-    const events = await queryEvents(
-      this.device,
-      {start: lastEvent.at - SECOND_MS, end: lastEvent.at + SECOND_MS},
-      wallOffsetMs,
-    );
-    return events.some(event => isSameActivity(event, lastEvent));
-  }
-
-  private async markFutureEvents(
-    startAt: ElapsedTime,
-    {wallOffsetMs}: CurrentTime,
-  ): Promise<void> {
-    const range = {start: startAt, end: startAt + FOREGROUND_LOOKBACK_MS};
-    this.staleEvents.markStale(
-      await queryEvents(this.device, range, wallOffsetMs),
-      wallOffsetMs,
-    );
+    // Unshifted events carry the old clock's times, so the next query cannot overlap them.
+    const finalUntilAt = time.nowAt - (isUnshifted ? 0 : MAX_EVENT_DELAY_MS);
+    return {events, startAt, finalUntilAt, anchor: nextAnchor};
   }
 }

@@ -2,6 +2,11 @@ import type {ForegroundEvent} from '../../entities/Foreground';
 import type {DeviceServices, UsageEvent} from '../../shared/device';
 import {DAY_MS, SECOND_MS, type Interval} from '../../shared/lib/time';
 
+/** An event can become readable this long after it happened. */
+export const MAX_EVENT_DELAY_MS = 3 * SECOND_MS;
+/** Longer than Android keeps events. */
+export const MAX_EVENT_AGE_MS = 14 * DAY_MS;
+
 const QUERY_TIMEOUT_MS = 2 * SECOND_MS;
 
 function queryWithTimeout(
@@ -20,7 +25,9 @@ function queryWithTimeout(
     usageSource
       .getForegroundEvents(sinceMs, untilMs)
       .then(resolve, reject)
-      .finally(() => scheduler.cancelTimer(timerId));
+      .then(() => scheduler.cancelTimer(timerId))
+      // The promise has settled, so a timer that could not be cancelled does no harm.
+      .catch(reject);
   });
 }
 

@@ -9,6 +9,8 @@ export interface CoverWindowText {
 }
 
 export interface OverlayStatus {
+  /** The cover window is added. Its own buttons and `navigateHome` remove it without the engine. */
+  hasCoverWindow: boolean;
   /** True from the overlay activity's `onStart` until it stops or starts to finish. */
   isActivityVisible: boolean;
   /**

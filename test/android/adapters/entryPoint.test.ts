@@ -31,6 +31,7 @@ function arrangeFreshInstall() {
     phonePackageName: null,
   });
   nativeOverlayHost.readOverlayStatus.mockReturnValue({
+    hasCoverWindow: false,
     isActivityVisible: false,
     isStandalone: false,
   });

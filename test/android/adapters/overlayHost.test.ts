@@ -12,6 +12,7 @@ beforeEach(() => {
   nativeOverlayHost.showBlockOverlay.mockResolvedValue(null);
   nativeOverlayHost.openStandaloneOverlay.mockResolvedValue(null);
   nativeOverlayHost.readOverlayStatus.mockReturnValue({
+    hasCoverWindow: false,
     isActivityVisible: false,
     isStandalone: false,
   });

@@ -22,7 +22,11 @@ export const dailyUsageSlice = createRecordSlice<DailyUsage, 'dailyUsage'>(
   {},
 );
 
-const EMPTY_DAY: DayUsage = {usedMsByApp: {}, extendedAppIds: [], updatedAt: 0};
+export const EMPTY_DAY: DayUsage = {
+  usedMsByApp: {},
+  extendedAppIds: [],
+  updatedAt: 0,
+};
 
 export function getDayUsage(dailyUsage: DailyUsage, date: string): DayUsage {
   return dailyUsage[date] ?? EMPTY_DAY;

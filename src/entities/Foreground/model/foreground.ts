@@ -2,10 +2,12 @@ import {
   OVERLAY_ACTIVITY_CLASS_NAME,
   type UsageEventType,
 } from '../../../shared/device';
-import {MINUTE_MS, type ElapsedTime} from '../../../shared/lib/time';
+import {MINUTE_MS, SECOND_MS, type ElapsedTime} from '../../../shared/lib/time';
 
 /** Android stops a paused activity within seconds, or not at all while it stays visible. */
 const STOP_TIMEOUT_MS = MINUTE_MS;
+/** An app that is opened from the home screen resumes within this time of the home app's pause. */
+const LAUNCH_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** A usage event on the elapsed timeline. */
 export interface ForegroundEvent {
@@ -18,6 +20,9 @@ export interface ForegroundEvent {
 interface ResumedActivity {
   packageName: string;
   className: string;
+  resumedAt: ElapsedTime;
+  /** When another app resumed later than this activity, beside it or replacing it. */
+  joinedAt: ElapsedTime | null;
   /**
    * The home app resumed while this activity was resumed. Either Recents shows the activity live
    * and will return to it with no event, or its closing events were lost.
@@ -31,16 +36,22 @@ export interface Foreground {
   pausesAwaitingStop: readonly ForegroundEvent[];
   /** The packages that paused since an activity other than the overlay last resumed. */
   packagesBehindOverlay: readonly string[];
+  /** The time of the home app's latest pause or stop. */
+  homeClosedAt: ElapsedTime;
   isScreenOn: boolean;
   isKeyguardShown: boolean;
+  /** False before Android 10, which records no stops and has no live view in Recents. */
+  hasStopEvents: boolean;
 }
 
 export const EMPTY_FOREGROUND: Foreground = {
   resumedActivities: [],
   pausesAwaitingStop: [],
   packagesBehindOverlay: [],
+  homeClosedAt: -Infinity,
   isScreenOn: true,
   isKeyguardShown: false,
+  hasStopEvents: false,
 };
 
 type ActivityName = Pick<ForegroundEvent, 'packageName' | 'className'>;
@@ -55,36 +66,75 @@ export function isSameActivity(
   );
 }
 
+function isHomeResumed(
+  {resumedActivities}: Foreground,
+  homePackageName: string | null,
+): boolean {
+  return resumedActivities.some(
+    ({packageName}) => packageName === homePackageName,
+  );
+}
+
 function applyResume(
   foreground: Foreground,
   event: ForegroundEvent,
   homePackageName: string | null,
 ): Foreground {
-  const {packageName, className} = event;
-  const {resumedActivities, packagesBehindOverlay} = foreground;
+  const {packageName, className, at} = event;
+  const {resumedActivities, packagesBehindOverlay, hasStopEvents} = foreground;
+  const isOverlay = className === OVERLAY_ACTIVITY_CLASS_NAME;
   const isHome = packageName === homePackageName;
-  const isReturnFromHome = resumedActivities.some(
-    other => other.isUnderHome && other.packageName === packageName,
-  );
+  // The home app closed a while ago and launched nothing, so Recents returned to the live apps.
+  const isReturnFromHome =
+    !isHomeResumed(foreground, homePackageName) &&
+    at - foreground.homeClosedAt > LAUNCH_TIMEOUT_MS;
   const otherActivities = resumedActivities
     .filter(
       other =>
         !isSameActivity(other, event) &&
-        (isHome || isReturnFromHome || !other.isUnderHome),
+        (isHome ? hasStopEvents : isReturnFromHome || !other.isUnderHome),
     )
     .map(other => ({
       ...other,
+      joinedAt:
+        !isOverlay && other.packageName !== packageName && other.resumedAt < at
+          ? at
+          : other.joinedAt,
       isUnderHome: isHome && other.packageName !== homePackageName,
     }));
+  // A second instance of a resumed class implies that the first has paused, and will stop.
+  const isPauseMissing = resumedActivities.some(
+    other =>
+      isSameActivity(other, event) &&
+      other.resumedAt < at &&
+      !other.isUnderHome,
+  );
   return {
-    ...foreground,
+    ...(isPauseMissing ? applyPause(foreground, event) : foreground),
     resumedActivities: [
       ...otherActivities,
-      {packageName, className, isUnderHome: false},
+      {
+        packageName,
+        className,
+        resumedAt: at,
+        joinedAt: null,
+        isUnderHome: false,
+      },
     ],
-    packagesBehindOverlay:
-      className === OVERLAY_ACTIVITY_CLASS_NAME ? packagesBehindOverlay : [],
+    packagesBehindOverlay: isOverlay ? packagesBehindOverlay : [],
   };
+}
+
+/** Whether `event` closes `activity` because another app replaced it, and not the overlay. */
+function isReplaced(
+  {isUnderHome, joinedAt}: ResumedActivity,
+  event: ForegroundEvent,
+): boolean {
+  // The pause of a switch can be swapped with its resume, or be missing before the stop.
+  return (
+    isUnderHome ||
+    (joinedAt !== null && (event.type === 'stopped' || event.at === joinedAt))
+  );
 }
 
 function removeActivity(
@@ -103,7 +153,7 @@ function removeActivity(
     resumedActivities: resumedActivities.filter(
       resumed => resumed !== activity,
     ),
-    packagesBehindOverlay: activity.isUnderHome
+    packagesBehindOverlay: isReplaced(activity, event)
       ? packagesBehindOverlay
       : [...packagesBehindOverlay, event.packageName],
   };
@@ -143,13 +193,19 @@ export function applyForegroundEvent(
   event: ForegroundEvent,
   homePackageName: string | null,
 ): Foreground {
+  const homeClosedAt =
+    event.packageName === homePackageName ? event.at : foreground.homeClosedAt;
   switch (event.type) {
     case 'resumed':
       return applyResume(foreground, event, homePackageName);
     case 'paused':
-      return applyPause(foreground, event);
+      return {...applyPause(foreground, event), homeClosedAt};
     case 'stopped':
-      return applyStop(foreground, event);
+      return {
+        ...applyStop(foreground, event),
+        homeClosedAt,
+        hasStopEvents: true,
+      };
     case 'screenOn':
       return {...foreground, isScreenOn: true};
     case 'screenOff':
@@ -165,8 +221,19 @@ export function applyForegroundEvent(
       return {...foreground, isKeyguardShown: false};
     case 'shutdown':
     case 'startup':
-      return EMPTY_FOREGROUND;
+      return {...EMPTY_FOREGROUND, hasStopEvents: foreground.hasStopEvents};
   }
+}
+
+export function hasResumedSince(
+  foreground: Foreground,
+  packageName: string,
+  sinceAt: ElapsedTime,
+): boolean {
+  return foreground.resumedActivities.some(
+    activity =>
+      activity.packageName === packageName && activity.resumedAt >= sinceAt,
+  );
 }
 
 export function getPackagesInUse(
@@ -177,12 +244,10 @@ export function getPackagesInUse(
   if (!foreground.isScreenOn || foreground.isKeyguardShown) {
     return packageNames;
   }
-  const isHomeResumed = foreground.resumedActivities.some(
-    ({packageName}) => packageName === homePackageName,
-  );
+  const isHomeInFront = isHomeResumed(foreground, homePackageName);
   for (const {packageName, isUnderHome} of foreground.resumedActivities) {
     if (
-      !(isUnderHome && isHomeResumed) &&
+      !(isUnderHome && isHomeInFront) &&
       !packageNames.includes(packageName)
     ) {
       packageNames.push(packageName);

@@ -5,6 +5,16 @@ import {MINUTE_MS, type ElapsedTime} from '../../../shared/lib/time';
 
 const CLOCK_ROLLBACK_TOLERANCE_MS = 2 * MINUTE_MS;
 
+/** Ties Android's event history, which is in wall time, to the elapsed timeline. */
+const historyAnchorSchema = z.object({
+  /** Wall time minus elapsed time at the last successful query. */
+  wallOffsetMs: z.number(),
+  /** After a clock change, its position tells whether Android moved the history too. */
+  lastEvent: z.object({at: z.number(), className: z.string()}).nullable(),
+  /** Events that were recorded under an earlier clock can lie anywhere up to this time. */
+  staleUntilAt: z.number().nullable(),
+});
+
 /** Ties the elapsed timeline to one reading of the device's clocks. */
 export const checkpointSchema = z.object({
   takenAt: z.number(),
@@ -14,8 +24,10 @@ export const checkpointSchema = z.object({
   isAutomaticTime: z.boolean(),
   /** Usage and gold are accounted for up to here. */
   settledAt: z.number(),
+  historyAnchor: historyAnchorSchema.nullable(),
 });
 
+export type HistoryAnchor = z.infer<typeof historyAnchorSchema>;
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /** Starts the elapsed timeline at `startAt`. */
@@ -31,6 +43,7 @@ export function createCheckpoint(
     bootCount,
     isAutomaticTime,
     settledAt: startAt,
+    historyAnchor: null,
   };
 }
 
@@ -43,6 +56,7 @@ export const checkpointSlice = createRecordSlice<Checkpoint, 'checkpoint'>(
     bootCount: 0,
     isAutomaticTime: false,
     settledAt: 0,
+    historyAnchor: null,
   },
 );
 
@@ -74,6 +88,7 @@ export function advanceCheckpoint(
   return {
     ...createCheckpoint(reading, getElapsedTime(checkpoint, reading)),
     settledAt: checkpoint.settledAt,
+    historyAnchor: checkpoint.historyAnchor,
   };
 }
 

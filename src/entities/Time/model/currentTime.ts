@@ -9,7 +9,7 @@ import {
 import {getElapsedTime, type Checkpoint} from './checkpoint';
 
 /** The two clocks are not read in one instant, so their difference jitters. */
-const CLOCK_JITTER_MS = 100;
+export const CLOCK_JITTER_MS = 100;
 
 /** The time of an engine run. */
 export interface CurrentTime {

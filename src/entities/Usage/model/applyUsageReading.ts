@@ -5,7 +5,7 @@ import {
   type Interval,
 } from '../../../shared/lib/time';
 import type {UseIntervals} from '../../Foreground';
-import {accrueGold} from '../../Wallet';
+import {accrueGold, refundAwayTime, type Wallet} from '../../Wallet';
 import {
   getWatchPeriod,
   selectWatchedApps,
@@ -55,24 +55,54 @@ function settleApp<State extends UsageState>(
   );
 }
 
-/** The unsettled time during which an app was watched and none of the watched apps was in use. */
+/** The parts of `range` during which an app was watched and none of the watched apps was in use. */
 function getAwayIntervals(
   state: UsageState,
-  usedApps: WatchedApp[],
+  useIntervals: UseIntervals,
+  range: Interval,
   context: UsageContext,
 ): readonly Interval[] {
-  const {useIntervals, untilAt} = context.reading;
-  const range = {start: state.checkpoint.settledAt, end: untilAt};
   const isWatchedThroughout = selectWatchedApps(state).some(
     app => app.addedAt <= range.start,
   );
   const watchPeriods = isWatchedThroughout
     ? [range]
     : mergeIntervals(Object.values(state.watchedApps).map(getWatchPeriod));
-  const use = usedApps.flatMap(app =>
-    getWatchedUse(app, useIntervals, range, context),
-  );
+  const use = [...useIntervals.keys()].flatMap(appId => {
+    const app = state.watchedApps[appId];
+    return app ? getWatchedUse(app, useIntervals, range, context) : [];
+  });
   return subtractIntervals(clipIntervals(watchPeriods, range), use);
+}
+
+/** Accrues the new away time, and corrects what late events have shown about the overlap. */
+function settleGold(state: UsageState, context: UsageContext): Wallet {
+  const {overlap, useIntervals, untilAt, calendar} = context.reading;
+  const {settledAt} = state.checkpoint;
+  const start = overlap?.startAt ?? settledAt;
+  const actualAway = getAwayIntervals(
+    state,
+    useIntervals,
+    {start, end: untilAt},
+    context,
+  );
+  const creditedAway = overlap
+    ? getAwayIntervals(
+        state,
+        overlap.useIntervals,
+        {start, end: settledAt},
+        context,
+      )
+    : [];
+  return accrueGold(
+    refundAwayTime(
+      state.wallet,
+      subtractIntervals(creditedAway, actualAway),
+      calendar,
+    ),
+    subtractIntervals(actualAway, creditedAway),
+    calendar,
+  );
 }
 
 /** Settles usage, sittings and gold up to the end of the reading. */
@@ -104,14 +134,11 @@ export function applyUsageReading<State extends UsageState>(
 
   return {
     ...nextState,
-    wallet: accrueGold(
-      state.wallet,
-      getAwayIntervals(state, affectedApps, context),
-      reading.calendar,
-    ),
+    wallet: settleGold(state, context),
     checkpoint: {
       ...state.checkpoint,
       settledAt: Math.max(state.checkpoint.settledAt, reading.untilAt),
+      historyAnchor: reading.historyAnchor,
     },
   };
 }

@@ -8,7 +8,10 @@ import {adjustDailyUse, getUsedMs} from '../../DailyUsage';
 import type {WatchedApp} from '../../WatchedApp';
 import type {UsageReading, UsageState} from './usageReading';
 
-/** Credits a new app with its use between midnight and the moment it was added. */
+/**
+ * Credits an app with its use between midnight and the start of its unsettled time: the moment it
+ * was added or, after a date's record was unreadable, the checkpoint.
+ */
 export function backfillUse<State extends UsageState>(
   state: State,
   app: WatchedApp,
@@ -21,12 +24,13 @@ export function backfillUse<State extends UsageState>(
       [app.id]: {...app, needsBackfill: false},
     },
   };
+  const untilAt = Math.max(app.addedAt, state.checkpoint.settledAt);
   // A date lasts up to 25 hours.
   const day = splitByDate(reading.calendar, {
-    start: app.addedAt - 2 * DAY_MS,
-    end: app.addedAt,
+    start: untilAt - 2 * DAY_MS,
+    end: untilAt,
   }).pop();
-  if (day?.date !== app.addedDate) {
+  if (!day || (untilAt === app.addedAt && day.date !== app.addedDate)) {
     return nextState;
   }
   const historyMs = sumIntervals(
@@ -41,7 +45,7 @@ export function backfillUse<State extends UsageState>(
     date: day.date,
     appId: app.id,
     durationMs,
-    updatedAt: app.addedAt,
+    updatedAt: untilAt,
   };
   return {...nextState, dailyUsage: adjustDailyUse(state.dailyUsage, use)};
 }

@@ -2,7 +2,7 @@ import type {Random} from '../../../shared/device';
 import type {Calendar, ElapsedTime, Interval} from '../../../shared/lib/time';
 import type {BlockState} from '../../Block';
 import type {UseIntervals} from '../../Foreground';
-import type {TimeState} from '../../Time';
+import type {HistoryAnchor, TimeState} from '../../Time';
 import type {Wallet} from '../../Wallet';
 import type {WatchedApps} from '../../WatchedApp';
 
@@ -22,6 +22,7 @@ export interface UsageReading {
   overlap: {startAt: ElapsedTime; useIntervals: UseIntervals} | null;
   /** The calendar that held during the reading. */
   calendar: Calendar;
+  historyAnchor: HistoryAnchor | null;
 }
 
 export interface UsageContext {

@@ -7,6 +7,7 @@ import {
   splitByDate,
   sumIntervals,
   type Calendar,
+  type ElapsedTime,
   type Interval,
 } from '../../../shared/lib/time';
 import {getEarnedGold, type Wallet} from './wallet';
@@ -41,39 +42,56 @@ function addAwayTime(wallet: Wallet, date: string, awayMs: number): Wallet {
   };
 }
 
+/** How much of `intervals`, sorted and disjoint, lies between 07:00 and 23:00 of each date. */
+function getEarningTimes(
+  intervals: readonly Interval[],
+  calendar: Calendar,
+): {date: string; awayMs: number}[] {
+  const first = intervals[0];
+  const last = intervals[intervals.length - 1];
+  if (!first || !last) {
+    return [];
+  }
+  return splitByDate(calendar, {start: first.start, end: last.end})
+    .map(({date, start}) => {
+      const midnight = getStartOfDay(calendar.toLocalTime(start));
+      const findHour = (hour: number): ElapsedTime =>
+        findLocalTime(calendar, start, midnight + hour * HOUR_MS);
+      const earningHours = {
+        start: findHour(EARNING_START_HOUR),
+        end: findHour(EARNING_END_HOUR),
+      };
+      return {
+        date,
+        awayMs: sumIntervals(clipIntervals(intervals, earningHours)),
+      };
+    })
+    .filter(({awayMs}) => awayMs > 0);
+}
+
 /** Earns gold for the parts of `awayIntervals`, sorted and disjoint, between 07:00 and 23:00. */
 export function accrueGold(
   wallet: Wallet,
   awayIntervals: readonly Interval[],
   calendar: Calendar,
 ): Wallet {
-  const first = awayIntervals[0];
-  const last = awayIntervals[awayIntervals.length - 1];
-  if (!first || !last) {
-    return wallet;
-  }
-  let nextWallet = wallet;
-  for (const day of splitByDate(calendar, {
-    start: first.start,
-    end: last.end,
-  })) {
-    const midnight = getStartOfDay(calendar.toLocalTime(day.start));
-    const earningHours = {
-      start: findLocalTime(
-        calendar,
-        day.start,
-        midnight + EARNING_START_HOUR * HOUR_MS,
-      ),
-      end: findLocalTime(
-        calendar,
-        day.start,
-        midnight + EARNING_END_HOUR * HOUR_MS,
-      ),
-    };
-    const awayMs = sumIntervals(clipIntervals(awayIntervals, earningHours));
-    if (awayMs > 0) {
-      nextWallet = addAwayTime(nextWallet, day.date, awayMs);
-    }
-  }
-  return nextWallet;
+  return getEarningTimes(awayIntervals, calendar).reduce(
+    (nextWallet, {date, awayMs}) => addAwayTime(nextWallet, date, awayMs),
+    wallet,
+  );
+}
+
+/** Takes back away time that a late event has disproved. Gold stays: the remainder owes it. */
+export function refundAwayTime(
+  wallet: Wallet,
+  intervals: readonly Interval[],
+  calendar: Calendar,
+): Wallet {
+  return getEarningTimes(intervals, calendar).reduce(
+    (nextWallet, {awayMs}) => ({
+      ...nextWallet,
+      remainderMs: nextWallet.remainderMs - awayMs,
+    }),
+    wallet,
+  );
 }

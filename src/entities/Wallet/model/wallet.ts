@@ -4,8 +4,8 @@ import type {CurrentTime} from '../../Time';
 
 export const walletSchema = z.object({
   gold: z.number().int().min(0),
-  /** Away time that has not yet added up to one gold. */
-  remainderMs: z.number().min(0),
+  /** Away time that has not yet added up to one gold. A late event can make it negative. */
+  remainderMs: z.number(),
   /** The latest dates that earned gold, the most recently written last. */
   earnings: z.array(
     z.object({date: z.string(), gold: z.number().int().min(0)}),

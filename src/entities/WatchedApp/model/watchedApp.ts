@@ -15,7 +15,7 @@ const watchedAppSchema = z.object({
   addedDate: z.string(),
   /** When an unwatch took effect. Null while the app is watched. */
   removedAt: z.number().nullable(),
-  /** The use between midnight and `addedAt` is still to be read from the event history. */
+  /** The use since midnight is still to be read from the event history. */
   needsBackfill: z.boolean(),
 });
 

@@ -2,6 +2,7 @@ import type {CodegenTypes, TurboModule} from 'react-native';
 import {TurboModuleRegistry} from 'react-native';
 
 type OverlayStatus = {
+  hasCoverWindow: boolean;
   isActivityVisible: boolean;
   isStandalone: boolean;
 };

@@ -1,0 +1,145 @@
+import type {ForegroundEvent} from '../../entities/Foreground';
+import {
+  CLOCK_JITTER_MS,
+  type CurrentTime,
+  type HistoryAnchor,
+} from '../../entities/Time';
+import type {DeviceServices} from '../../shared/device';
+import {
+  DAY_MS,
+  SECOND_MS,
+  type ElapsedTime,
+  type Interval,
+} from '../../shared/lib/time';
+import {MAX_EVENT_AGE_MS, MAX_EVENT_DELAY_MS, queryEvents} from './queryEvents';
+
+/**
+ * What has happened to the clock since the anchor was taken. `shifted`: it moved, and Android moved
+ * the recorded events with it. `unshifted`: it moved, and the events kept their timestamps.
+ */
+export type ClockChange = 'none' | 'shifted' | 'unshifted';
+
+function getEventKey(event: ForegroundEvent): string {
+  return [event.at, event.type, event.packageName, event.className].join();
+}
+
+/** How far the wall clock has moved forward since `anchor` was taken. */
+function getClockJumpMs(anchor: HistoryAnchor, time: CurrentTime): number {
+  return time.wallOffsetMs - anchor.wallOffsetMs;
+}
+
+/** Follows the events that an unshifted clock change has displaced on the elapsed timeline. */
+export function displaceAnchor(
+  anchor: HistoryAnchor,
+  time: CurrentTime,
+): HistoryAnchor {
+  const jumpMs = getClockJumpMs(anchor, time);
+  const {lastEvent, staleUntilAt} = anchor;
+  // A jump back puts the events from before it into the future.
+  const latestStaleAt =
+    jumpMs < -MAX_EVENT_DELAY_MS
+      ? Math.max(time.nowAt, staleUntilAt ?? -Infinity)
+      : staleUntilAt;
+  return {
+    wallOffsetMs: time.wallOffsetMs,
+    lastEvent: lastEvent && {...lastEvent, at: lastEvent.at - jumpMs},
+    staleUntilAt: latestStaleAt === null ? null : latestStaleAt - jumpMs,
+  };
+}
+
+/** Moves `anchor` to the current clock and to the last of `events`. */
+export function updateAnchor(
+  anchor: HistoryAnchor,
+  events: readonly ForegroundEvent[],
+  wallOffsetMs: number,
+): HistoryAnchor {
+  const event = events.filter(({className}) => className !== '').pop();
+  return {
+    ...anchor,
+    wallOffsetMs,
+    lastEvent: event
+      ? {at: event.at, className: event.className}
+      : anchor.lastEvent,
+  };
+}
+
+/** Like `displaceAnchor`, for an unshifted change at an unknown moment since the anchor was taken. */
+export function alignAfterMissedChange(
+  anchor: HistoryAnchor,
+  time: CurrentTime,
+  hasRebooted: boolean,
+): HistoryAnchor {
+  const jumpMs = getClockJumpMs(anchor, time);
+  const displacedAnchor = displaceAnchor(anchor, time);
+  // Without automatic time the hours with the power off look like a jump forward, which leaves the
+  // earlier events before the boot. A small correction displaces no event by much.
+  const isHarmless =
+    (hasRebooted && jumpMs > 0) || Math.abs(jumpMs) <= MAX_EVENT_DELAY_MS;
+  const staleUntilAt = Math.max(
+    time.nowAt,
+    displacedAnchor.staleUntilAt ?? -Infinity,
+  );
+  return isHarmless ? displacedAnchor : {...displacedAnchor, staleUntilAt};
+}
+
+/**
+ * Android's event history across clock changes. Events that were recorded under an earlier clock
+ * are stale: they must not count again when the clock reaches their timestamps a second time.
+ */
+export class EventHistory {
+  private readonly staleKeys = new Set<string>();
+
+  constructor(private readonly device: DeviceServices) {}
+
+  async readEvents(
+    range: Interval,
+    wallOffsetMs: number,
+  ): Promise<ForegroundEvent[]> {
+    const events = await queryEvents(this.device, range, wallOffsetMs);
+    return this.staleKeys.size === 0
+      ? events
+      : events.filter(event => !this.staleKeys.has(getEventKey(event)));
+  }
+
+  /** Looks for the anchor's event where a shifted history would have it. */
+  async detectClockChange(
+    anchor: HistoryAnchor,
+    time: CurrentTime,
+  ): Promise<ClockChange> {
+    const jumpMs = Math.abs(getClockJumpMs(anchor, time));
+    const {lastEvent} = anchor;
+    if (jumpMs <= CLOCK_JITTER_MS) {
+      return 'none';
+    }
+    if (!lastEvent) {
+      return 'shifted';
+    }
+    const toleranceMs = Math.min(SECOND_MS, Math.floor(jumpMs / 2));
+    const events = await queryEvents(
+      this.device,
+      {start: lastEvent.at - toleranceMs, end: lastEvent.at + toleranceMs},
+      time.wallOffsetMs,
+    );
+    return events.some(event => event.className === lastEvent.className)
+      ? 'shifted'
+      : 'unshifted';
+  }
+
+  /** Marks the stale events from `startAt` on, before new ones can mix with them. */
+  async markStaleEvents(
+    startAt: ElapsedTime,
+    {staleUntilAt, wallOffsetMs}: HistoryAnchor,
+  ): Promise<void> {
+    if (staleUntilAt === null || staleUntilAt <= startAt) {
+      return;
+    }
+    // The anchor misses the events of a process that was dead at the change, hence one day more.
+    const range = {
+      start: Math.max(startAt, staleUntilAt - MAX_EVENT_AGE_MS),
+      end: staleUntilAt + DAY_MS,
+    };
+    for (const event of await queryEvents(this.device, range, wallOffsetMs)) {
+      this.staleKeys.add(getEventKey(event));
+    }
+  }
+}
