@@ -1,0 +1,6 @@
+export {DelayInvariant} from './DelayInvariant';
+export {GoldInvariant} from './GoldInvariant';
+export {LockInvariant} from './LockInvariant';
+export {LooseningInvariant} from './LooseningInvariant';
+export {OverlayInvariant} from './OverlayInvariant';
+export {UsageInvariant} from './UsageInvariant';

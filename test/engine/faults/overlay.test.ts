@@ -1,0 +1,231 @@
+import {openBlock} from '../../../src/features/Quest/model';
+import {PHONE_PACKAGE_NAME} from '../../../dev/device';
+import {watchApps} from '../../../src/features/AppSelection/model';
+import {saveRule} from '../../../src/features/RuleEditing/model';
+import {
+  ALL_DAY_CURFEW,
+  CHAT,
+  LATE_EVENTS,
+  NOTES,
+  trackPhones,
+  VIDEO,
+} from './FaultyPhone';
+
+const startPhone = trackPhones();
+
+describe('the overlay', () => {
+  it('stays although its activity pauses the blocked app', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW);
+    await phone.openAppFor(60);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
+  it('lets the app resume after the extension', async () => {
+    const phone = await startPhone({sittingLimitMin: 1}, LATE_EVENTS);
+    await phone.openAppFor(70);
+    await phone.performAction('startExtension');
+    await phone.advanceSeconds(10);
+    expect(phone.device.listPackagesInUse()).toEqual([VIDEO]);
+  });
+
+  it('appears within 100 ms of a late event', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, LATE_EVENTS);
+    await phone.openAppFor(3.1);
+    expect(phone.shownOverlay).not.toBeNull();
+  });
+
+  it('covers the app until a delayed activity starts', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      activityStartDelayMs: 2000,
+    });
+    await phone.openAppFor(2);
+    expect(phone.shownOverlay).toBe('window');
+    await phone.advanceSeconds(1);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
+  it('keeps the window up when the activity start is refused', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      refusesActivityStarts: true,
+    });
+    await phone.openAppFor(60);
+    expect(phone.shownOverlay).toBe('window');
+    expect(phone.video.dailyUsedSec).toBe(0);
+  });
+
+  it('blocks an app that hides the window', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {hidesCoverWindow: true});
+    await phone.openAppFor(0.1);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
+  it('blocks again at once when an unclosed app that hides the window is reopened', async () => {
+    const faults = {hidesCoverWindow: true, missingCloseProbability: 1};
+    const phone = await startPhone(ALL_DAY_CURFEW, faults);
+    await phone.openAppFor(5);
+    phone.device.setFaults({minEventLatenessMs: 300, maxEventLatenessMs: 300});
+    await phone.device.navigateHome();
+    await phone.openAppFor(1);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
+  it('keeps the window over a blocked app in the other pane', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      opensOverlayInOnePane: true,
+    });
+    await phone.device.openSplitScreen([NOTES, VIDEO]);
+    await phone.advanceSeconds(10);
+    expect(phone.shownOverlay).toBe('window');
+  });
+
+  it('returns when the user comes back through Recents', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {hasLiveTile: true});
+    await phone.openAppFor(5);
+    await phone.device.openRecents();
+    await phone.advanceSeconds(0.3);
+    await phone.device.closeRecents();
+    await phone.advanceSeconds(0.5);
+    expect(phone.shownOverlay).not.toBeNull();
+  });
+
+  it('returns at once when the app is reopened right after "Home"', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      refusesActivityStarts: true,
+      minEventLatenessMs: 300,
+      maxEventLatenessMs: 300,
+    });
+    await phone.openAppFor(5);
+    await phone.device.tapCoverWindowButton('home');
+    await phone.openAppFor(1);
+    expect(phone.shownOverlay).toBe('window');
+  });
+
+  it('does not cover the home screen while the pause is late', async () => {
+    const faults = {...LATE_EVENTS, refusesActivityStarts: true};
+    const phone = await startPhone(ALL_DAY_CURFEW, faults);
+    await phone.openAppFor(5);
+    await phone.device.tapCoverWindowButton('home');
+    await phone.advanceSeconds(2.9);
+    expect(phone.shownOverlay).toBeNull();
+  });
+
+  it.each([
+    ['in order', {}],
+    ['swapped', {swapEventProbability: 1}],
+    ['missing the pause', {missingPauseProbability: 1}],
+  ])(
+    'leaves an app that it started over too late, with events %s',
+    async (_name, faults) => {
+      const phone = await startPhone(ALL_DAY_CURFEW, {
+        ...faults,
+        activityStartDelayMs: 400,
+      });
+      await phone.openAppFor(0.2);
+      await phone.openAppFor(2, 'chat');
+      expect(phone.device.listPackagesInUse()).toEqual([CHAT]);
+    },
+  );
+
+  it('does not appear for a slow answer after the user has moved on', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW);
+    await phone.device.delayUsageCalls(1, 1500);
+    await phone.openAppFor(0.5);
+    await phone.openAppFor(5, 'chat');
+    expect(phone.device.measurements.showBlockOverlayTimesMs).toEqual([]);
+  });
+
+  it('does not appear for an answer that waited behind a slow write', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW);
+    phone.device.setFaults({writeDelayMs: 1500});
+    await phone.saveRule({dailyCapMin: 30});
+    await phone.openAppFor(0.5);
+    await phone.openAppFor(5, 'chat');
+    expect(phone.device.measurements.showBlockOverlayTimesMs).toEqual([]);
+  });
+
+  it('appears on a phone whose every answer is slow', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW);
+    await phone.device.delayUsageCalls(Infinity, 600);
+    await phone.openAppFor(1.5);
+    expect(phone.shownOverlay).not.toBeNull();
+  });
+
+  it('gives way to a call in the blocked phone app', async () => {
+    const phone = await startPhone({});
+    const phoneApp = {packageName: PHONE_PACKAGE_NAME, label: 'Phone'};
+    await phone.dispatchThunk(watchApps([{...phoneApp, iconUri: null}]));
+    await phone.dispatchThunk(saveRule(PHONE_PACKAGE_NAME, ALL_DAY_CURFEW));
+    await phone.device.openApp(PHONE_PACKAGE_NAME);
+    await phone.advanceSeconds(5);
+    await phone.device.setCallActive(true);
+    await phone.advanceSeconds(0.5);
+    expect(phone.device.listPackagesInUse()).toEqual([PHONE_PACKAGE_NAME]);
+  });
+
+  it('leaves when the blocked app is uninstalled', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      refusesActivityStarts: true,
+    });
+    await phone.openAppFor(5);
+    await phone.device.uninstallApp(VIDEO);
+    await phone.advanceSeconds(0.5);
+    expect(phone.shownOverlay).toBeNull();
+  });
+});
+
+describe('the standalone overlay', () => {
+  async function startWithRefusedActivity(faults = {}) {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      ...faults,
+      refusesActivityStarts: true,
+    });
+    await phone.openAppFor(5);
+    return phone;
+  }
+
+  it.each([
+    ['prompt events', {}],
+    ['late events', LATE_EVENTS],
+    ['a delayed start', {...LATE_EVENTS, activityStartDelayMs: 2000}],
+    ['no closing event', {missingCloseProbability: 1}],
+  ])("opens from the window's button, with %s", async (_name, faults) => {
+    const phone = await startWithRefusedActivity(faults);
+    phone.device.setFaults({refusesActivityStarts: false});
+    await phone.device.tapCoverWindowButton('open');
+    await phone.advanceSeconds(30);
+    expect(phone.shownOverlay).toBe('activity');
+    expect(phone.snapshot.overlay).toMatchObject({app: 'video'});
+  });
+
+  it('opens from our own screen and leads to a lock', async () => {
+    const phone = await startWithRefusedActivity();
+    await phone.device.openMainActivity();
+    await phone.dispatchThunk(openBlock(VIDEO));
+    await phone.advanceSeconds(30);
+    await phone.lockAfterQuest(30);
+    expect(phone.snapshot.overlay).toMatchObject({step: 'locked'});
+  });
+
+  it('opens from our own screen while the pause is late', async () => {
+    const phone = await startWithRefusedActivity(LATE_EVENTS);
+    await phone.device.openMainActivity();
+    await phone.dispatchThunk(openBlock(VIDEO));
+    await phone.advanceSeconds(30);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
+  it('gives way to the window when the blocked app is opened again', async () => {
+    const phone = await startWithRefusedActivity();
+    await phone.device.openMainActivity();
+    await phone.dispatchThunk(openBlock(VIDEO));
+    await phone.openAppFor(0.5);
+    expect(phone.shownOverlay).toBe('window');
+  });
+
+  it('closes for an app that is not blocked', async () => {
+    const phone = await startPhone({});
+    await phone.device.openMainActivity();
+    await phone.dispatchThunk(openBlock(VIDEO));
+    expect(phone.shownOverlay).toBeNull();
+  });
+});
