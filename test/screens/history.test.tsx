@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {
   acceptQuest,
@@ -176,14 +176,16 @@ describe('30 days', () => {
     await renderMonth();
 
     expect(
-      screen.getAllByRole('button', {name: /^(Today|\w+ \d+ \w+): /}),
+      screen.getAllByRole('img', {name: /^(Today|\w+ \d+ \w+): /}),
     ).toHaveLength(30);
   });
 
   it('shows the value of a tapped bar', async () => {
-    const phone = await renderMonth();
+    await renderMonth();
+    const plot = screen.getByTestId('chart-touch-area');
+    fireEvent(plot, 'layout', {nativeEvent: {layout: {width: 300}}});
 
-    await phone.press(screen.getByRole('button', {name: /Mon 11 Jan/}));
+    fireEvent(plot, 'responderRelease', {nativeEvent: {locationX: 275}});
 
     expect(screen.getByText('1 h 14 min')).toBeOnTheScreen();
   });

@@ -28,7 +28,7 @@ describe('earning', () => {
   it('asks for a watched app when there is none', async () => {
     await renderKeep({watchedApps: {}});
 
-    expect(screen.getByText('Watch an app to earn gold')).toBeOnTheScreen();
+    expect(screen.getByText('No gold to earn yet')).toBeOnTheScreen();
     expect(screen.queryByText('0 gold today')).toBeNull();
   });
 

@@ -62,7 +62,8 @@ export const states: ScreenState[] = [
     async arrange(preview) {
       const history = await openHistory(preview);
       await history.getByRole('radio', {name: '30 days'}).click();
-      await history.getByRole('button', {name: 'Mon 4 Jan'}).click();
+      // The click is forced because the chart's touch area lies over the bar.
+      await history.getByRole('img', {name: 'Mon 4 Jan'}).click({force: true});
       await history.getByText('Mon 4 Jan').waitFor();
     },
   },

@@ -145,7 +145,7 @@ export const states: ScreenState[] = [
     setup: {is24HourFormat: false},
     async arrange({app}) {
       await app.getByRole('tab', {name: 'Keep'}).click();
-      await app.getByText('Watch an app to earn gold').waitFor();
+      await app.getByText('No gold to earn yet').waitFor();
     },
   },
   {

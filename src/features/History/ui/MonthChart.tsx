@@ -1,10 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {createStyleHook} from '../../../shared/ui';
 import {AxisLabel} from './AxisLabel';
 import {ChartBars} from './ChartBars';
 import {PLOT_HEIGHT, type ChartProps} from './chartLayout';
+import {ChartTouchArea} from './ChartTouchArea';
 import {DayReadout} from './DayReadout';
 import {formatBarLabel} from './formatDay';
 
@@ -21,15 +22,16 @@ export function MonthChart({days, capMin}: ChartProps): ReactElement {
     <View style={styles.chart}>
       <View style={styles.plot}>
         {days.map((day, index) => (
-          <Pressable
+          <View
             key={day.date}
-            role="button"
+            accessible
+            role="img"
             aria-label={formatBarLabel(day)}
-            onPress={() => setSelectedIndex(index)}
             style={[styles.column, index === selectedIndex && styles.selected]}
           />
         ))}
         <ChartBars days={days} capMin={capMin} />
+        <ChartTouchArea columnCount={days.length} onSelect={setSelectedIndex} />
       </View>
       <View aria-hidden style={styles.axis}>
         {days

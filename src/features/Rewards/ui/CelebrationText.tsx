@@ -6,7 +6,10 @@ import {getItemName} from '../../../entities/KeepItem/ui';
 import {AWAY_MS_PER_GOLD} from '../../../entities/Wallet';
 import {i18n} from '../../../shared/config/i18n';
 import {HOUR_MS} from '../../../shared/lib/time';
-import {spacing, StatusChip, Text} from '../../../shared/ui';
+import {spacing, StatusChip, Text, useDisplay} from '../../../shared/ui';
+
+/** In dp at font scale 1. It breaks the sentence into lines of similar length. */
+const MAX_COST_WIDTH = 250;
 
 function getHeading(item: KeepItem): string {
   if (item.section !== 'hall') {
@@ -32,6 +35,7 @@ function formatCost(gold: number): string {
 
 export function CelebrationText({item}: {item: KeepItem}): ReactElement {
   const {t} = useTranslation();
+  const costWidth = {maxWidth: MAX_COST_WIDTH * useDisplay().fontScale};
   const isHallStage = item.section === 'hall';
 
   return (
@@ -45,7 +49,11 @@ export function CelebrationText({item}: {item: KeepItem}): ReactElement {
         align="center">
         {getItemName(item)}
       </Text>
-      <Text variant="bodyLarge" color="onSurfaceVariant" align="center">
+      <Text
+        variant="bodyLarge"
+        color="onSurfaceVariant"
+        align="center"
+        style={costWidth}>
         {formatCost(item.cost)}
       </Text>
       {!isHallStage && (

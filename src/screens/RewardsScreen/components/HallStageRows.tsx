@@ -12,6 +12,7 @@ import {
   Text,
   useAppTheme,
   useDisplay,
+  useLayout,
   type ColorToken,
 } from '../../../shared/ui';
 import type {SectionProps} from '../types';
@@ -59,6 +60,7 @@ interface StageRowProps extends StageProps {
 
 function StageRow({item, status, children}: StageRowProps): ReactElement {
   const {t} = useTranslation();
+  const {isLargeText} = useLayout();
   const name = getItemName(item);
   const label = t(`rewards.hall.${status}Label`, {
     item: name,
@@ -73,7 +75,8 @@ function StageRow({item, status, children}: StageRowProps): ReactElement {
       <View style={styles.texts}>
         <Text
           variant="bodyLarge"
-          color={status === 'owned' ? 'onSurface' : 'onSurfaceVariant'}>
+          color={status === 'owned' ? 'onSurface' : 'onSurfaceVariant'}
+          style={isLargeText ? styles.nameAbove : styles.nameBeside}>
           {name}
         </Text>
         <View aria-hidden style={styles.status}>
@@ -138,9 +141,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  nameBeside: {flex: 1},
+  nameAbove: {width: '100%'},
   status: {flexDirection: 'row', alignItems: 'center', gap: 6},
   card: {
     flexDirection: 'row',

@@ -11,9 +11,9 @@ export const rewards = {
     today: '{{gold}} gold today',
     rate: '1 for every {{duration}} away, {{start}} to {{end}}',
     paused: 'Counting resumes with usage access. Nothing is lost.',
-    noAppsTitle: 'Watch an app to earn gold',
+    noAppsTitle: 'No gold to earn yet',
     noAppsMessage:
-      'You earn 1 gold for every {{duration}} away from your watched apps, {{start}} to {{end}}.',
+      'Add an app, and you earn 1 gold for every {{duration}} away from it, {{start}} to {{end}}.',
     openApps: 'Go to Apps',
   },
   sectionsLabel: 'Part of the Keep',
