@@ -67,6 +67,8 @@ it('check 6: opening the app at 23:00 in a 22:00–06:00 curfew shows the overla
 
   await phone.spendTimeInApp(VIDEO, 1000);
 
-  expect(screen.getByText('Your curfew runs until 06:00.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your curfew runs until 06:00 tomorrow.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Five more minutes'})).toBeNull();
 });

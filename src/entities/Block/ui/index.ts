@@ -1,3 +1,2 @@
 export * from './AppStatusChip';
 export * from './AppStatusRing';
-export * from './useLockEndFormat';

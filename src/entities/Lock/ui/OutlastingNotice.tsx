@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../../shared/hooks';
-import type {ElapsedTime} from '../../../shared/lib/time';
+import {formatEndTime, type ElapsedTime} from '../../../shared/lib/time';
 import {Callout} from '../../../shared/ui';
 import {getOutlastingReason} from '../../Block';
 import {useTimeFormat} from '../../Time/ui';
-import {formatUpcomingTime} from './formatUpcomingTime';
 
 interface OutlastingNoticeProps {
   appId: string;
@@ -29,7 +28,11 @@ export function OutlastingNotice({
   );
   const end = useAppSelector(({time}) =>
     outlasting && outlasting.remainingMs !== Infinity
-      ? formatUpcomingTime(localEndTime + outlasting.remainingMs, time)
+      ? formatEndTime(
+          localEndTime + outlasting.remainingMs,
+          time.localTime,
+          time.is24HourFormat,
+        )
       : null,
   );
 

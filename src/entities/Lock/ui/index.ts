@@ -1,4 +1,4 @@
 export * from './formatLockCause';
-export * from './formatUpcomingTime';
 export * from './LockCountdown';
+export * from './LockDurationPicker';
 export * from './OutlastingNotice';

@@ -3,7 +3,7 @@ import {useAppSelector, useDevice} from '../../../shared/hooks';
 import {
   createCalendar,
   formatDateTime,
-  formatTime,
+  formatEndTime,
   formatTimeOfDay,
   getStartOfDay,
   type Calendar,
@@ -13,8 +13,8 @@ import {
 export interface TimeFormat {
   calendar: Calendar;
   is24HourFormat: boolean;
-  /** "14:30" */
-  formatTime(at: ElapsedTime): string;
+  /** The text after "until": "14:30", "midnight" or "01:15 tomorrow" */
+  formatEndTime(at: ElapsedTime): string;
   /** "today, 19:05" or "Wed 13 Jan, 10:20" */
   formatDateTime(at: ElapsedTime): string;
   /** Formats a stored "HH:mm". */
@@ -39,7 +39,8 @@ export function useTimeFormat(): TimeFormat {
   return {
     calendar,
     is24HourFormat,
-    formatTime: at => formatTime(calendar.toLocalTime(at), is24HourFormat),
+    formatEndTime: at =>
+      formatEndTime(calendar.toLocalTime(at), startOfToday, is24HourFormat),
     formatDateTime: at =>
       formatDateTime(calendar.toLocalTime(at), startOfToday, is24HourFormat),
     formatTimeOfDay: timeOfDay => formatTimeOfDay(timeOfDay, is24HourFormat),

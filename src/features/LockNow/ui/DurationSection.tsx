@@ -1,18 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLockEndFormat} from '../../../entities/Block/ui';
 import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
+import {LockDurationPicker} from '../../../entities/Lock/ui';
 import {useNow, useTimeFormat} from '../../../entities/Time/ui';
 import {useAppSelector} from '../../../shared/hooks';
-import {formatDuration, MINUTE_MS} from '../../../shared/lib/time';
-import {
-  DurationPicker,
-  SectionHeader,
-  spacing,
-  Text,
-  type DurationOption,
-} from '../../../shared/ui';
+import {SectionHeader, spacing, Text} from '../../../shared/ui';
 import {LOCK_NOW_DURATIONS} from '../hooks/useLockNowForm';
 import {selectLongerLockCount} from '../model/lockSelectors';
 
@@ -29,7 +22,6 @@ export function DurationSection({
 }: DurationSectionProps): ReactElement {
   const {t} = useTranslation();
   const {calendar} = useTimeFormat();
-  const formatLockEnd = useLockEndFormat();
   const nowAt = useNow();
   const longerLockCount = useAppSelector(state =>
     selectLongerLockCount(
@@ -39,29 +31,12 @@ export function DurationSection({
     ),
   );
 
-  const createOption = (value: LockDuration): DurationOption<LockDuration> => {
-    const endsAt = getLockEndAt(value, nowAt, calendar);
-    return value === 'midnight'
-      ? {
-          value,
-          title: t('lockNow.untilMidnight'),
-          caption: formatDuration(
-            Math.ceil((endsAt - nowAt) / MINUTE_MS) * MINUTE_MS,
-          ),
-        }
-      : {
-          value,
-          title: formatDuration(value * MINUTE_MS),
-          caption: t('lockNow.until', {end: formatLockEnd(endsAt)}),
-        };
-  };
-
   return (
     <View style={styles.section}>
       <SectionHeader title={t('lockNow.duration')} variant="labelLarge" />
-      <DurationPicker
+      <LockDurationPicker
         label={t('lockNow.duration')}
-        options={LOCK_NOW_DURATIONS.map(createOption)}
+        durations={LOCK_NOW_DURATIONS}
         value={duration}
         onChange={onChange}
       />

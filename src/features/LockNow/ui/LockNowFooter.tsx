@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useLockEndFormat} from '../../../entities/Block/ui';
 import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
 import {useNow, useTimeFormat} from '../../../entities/Time/ui';
 import {Button, Footnote, spacing, useLayout} from '../../../shared/ui';
@@ -21,9 +20,8 @@ export function LockNowFooter({
 }: LockNowFooterProps): ReactElement {
   const {t} = useTranslation();
   const {isLandscape} = useLayout();
-  const {calendar} = useTimeFormat();
-  const formatLockEnd = useLockEndFormat();
-  const end = formatLockEnd(getLockEndAt(duration, useNow(), calendar));
+  const {calendar, formatEndTime} = useTimeFormat();
+  const end = formatEndTime(getLockEndAt(duration, useNow(), calendar));
 
   return (
     <View style={isLandscape && styles.row}>

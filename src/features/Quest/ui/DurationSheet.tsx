@@ -2,14 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getLockEndAt, type LockDuration} from '../../../entities/Lock';
-import {OutlastingNotice} from '../../../entities/Lock/ui';
+import {LockDurationPicker, OutlastingNotice} from '../../../entities/Lock/ui';
 import {useNow, useTimeFormat} from '../../../entities/Time/ui';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {useAppDispatch, useDevice} from '../../../shared/hooks';
-import {formatDuration, MINUTE_MS} from '../../../shared/lib/time';
 import {
   Button,
-  DurationPicker,
   Sheet,
   spacing,
   TapGuard,
@@ -23,22 +21,11 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
   const dispatch = useAppDispatch();
   const {haptics} = useDevice();
   const {isWide} = useLayout();
-  const {calendar, formatTime} = useTimeFormat();
+  const {calendar, formatEndTime} = useTimeFormat();
   // The wall clock's minutes do not start with those of the elapsed time, so this ticks each second.
   const nowAt = useNow();
   const [duration, setDuration] = useState<LockDuration | null>(null);
   const endsAt = duration && getLockEndAt(duration, nowAt, calendar);
-
-  const options = QUEST_LOCK_DURATIONS.map(value => ({
-    value,
-    title:
-      value === 'midnight'
-        ? t('quest.duration.midnight')
-        : formatDuration(value * MINUTE_MS),
-    caption: t('quest.duration.until', {
-      time: formatTime(getLockEndAt(value, nowAt, calendar)),
-    }),
-  }));
 
   function selectDuration(value: LockDuration): void {
     haptics.triggerFeedback('selection');
@@ -82,7 +69,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
             label={
               endsAt === null
                 ? t('quest.duration.choose')
-                : t('quest.duration.confirm', {time: formatTime(endsAt)})
+                : t('quest.duration.confirm', {time: formatEndTime(endsAt)})
             }
             disabled={duration === null}
             onPress={() => duration && dispatch(chooseLockDuration(duration))}
@@ -90,10 +77,10 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
         </View>
       }>
       <TapGuard style={styles.options}>
-        <DurationPicker
+        <LockDurationPicker
           tone="reward"
           label={t('quest.duration.label')}
-          options={options}
+          durations={QUEST_LOCK_DURATIONS}
           value={duration}
           onChange={selectDuration}
         />

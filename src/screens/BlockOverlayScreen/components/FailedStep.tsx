@@ -22,7 +22,7 @@ interface FailedStepProps {
 
 export function FailedStep({app, lock, quest}: FailedStepProps): ReactElement {
   const {t} = useTranslation();
-  const {formatTime} = useTimeFormat();
+  const {formatEndTime} = useTimeFormat();
   const {isWide} = useLayout();
   const solution = getSolution(quest);
 
@@ -56,7 +56,7 @@ export function FailedStep({app, lock, quest}: FailedStepProps): ReactElement {
               variant="titleSmall"
               align="center"
               style={styles.endTimeText}>
-              {t('overlay.locked.until', {time: formatTime(lock.endsAt)})}
+              {t('overlay.locked.until', {time: formatEndTime(lock.endsAt)})}
             </Text>
           </View>
         </Card>

@@ -29,7 +29,7 @@ export function LockedStep({
   lock: Lock;
 }): ReactElement {
   const {t} = useTranslation();
-  const {formatTime} = useTimeFormat();
+  const {formatEndTime} = useTimeFormat();
   const {isWide} = useLayout();
   // Lock now does not answer an open block, which can still lead to a longer lock.
   const isKnightLockDue = useAppSelector(({sittings}) => {
@@ -57,7 +57,7 @@ export function LockedStep({
           </Text>
           <LockCountdown lock={lock} />
           <Text role="heading" variant="titleLarge" align={align}>
-            {t('overlay.locked.until', {time: formatTime(lock.endsAt)})}
+            {t('overlay.locked.until', {time: formatEndTime(lock.endsAt)})}
           </Text>
           <Text variant="bodyLarge" color="onSurfaceVariant" align={align}>
             {formatLockCause(lock)}

@@ -7,12 +7,15 @@ import {
   type LeavingOutcome,
 } from '../../../entities/Block';
 import {getUsedMs} from '../../../entities/DailyUsage';
-import {formatUpcomingTime} from '../../../entities/Lock/ui';
 import {getCurfewPhase, selectRule} from '../../../entities/Rule';
 import {formatCurfewHours, formatLimit} from '../../../entities/Rule/ui';
 import type {Sitting} from '../../../entities/Sitting';
 import {i18n} from '../../../shared/config/i18n';
-import {getMinuteOfWeek, MINUTE_MS} from '../../../shared/lib/time';
+import {
+  formatEndTime,
+  getMinuteOfWeek,
+  MINUTE_MS,
+} from '../../../shared/lib/time';
 
 interface ReasonText {
   title: string;
@@ -64,7 +67,11 @@ function describeCurfew(state: BlockState, appId: string): ReasonText {
       remainingMs === Infinity
         ? i18n.t('overlay.reasons.endlessCurfew')
         : i18n.t('overlay.reasons.curfew', {
-            end: formatUpcomingTime(time.localTime + remainingMs, time),
+            end: formatEndTime(
+              time.localTime + remainingMs,
+              time.localTime,
+              time.is24HourFormat,
+            ),
           }),
     note: i18n.t('overlay.notes.curfew'),
     chipDetail: finalWindow

@@ -45,6 +45,25 @@ export function formatDateTime(
   });
 }
 
+/** The text after "until": "14:30", "midnight", "01:15 tomorrow" or "Mon 18 Jan, 06:00". */
+export function formatEndTime(
+  localEndTime: LocalTime,
+  localNow: LocalTime,
+  is24HourFormat: boolean,
+): string {
+  const time = formatTime(localEndTime, is24HourFormat);
+  const msAfterMidnight = localEndTime - (getStartOfDay(localNow) + DAY_MS);
+  if (msAfterMidnight < 0) {
+    return time;
+  }
+  if (msAfterMidnight < MINUTE_MS) {
+    return i18n.t('time.midnight');
+  }
+  return msAfterMidnight < DAY_MS
+    ? i18n.t('time.timeTomorrow', {time})
+    : formatDateTime(localEndTime, localNow, is24HourFormat);
+}
+
 /** "45 min", "2 h" or "1 h 12 min", rounded down to the minute. */
 export function formatDuration(durationMs: number): string {
   const hours = Math.floor(durationMs / HOUR_MS);

@@ -14,7 +14,6 @@ export const apps = {
     limitReached: 'Limit reached',
     free: 'Free',
   },
-  lockEnd: {midnight: 'midnight', tomorrow: '{{time}} tomorrow'},
   card: {
     hint: 'Opens its limits',
     setLimits: 'Set limits',

@@ -8,8 +8,6 @@ export const lockNow = {
   moreCount: '+{{count}}',
   showAll: 'Show all',
   duration: 'For how long',
-  until: 'until {{end}}',
-  untilMidnight: 'Until midnight',
   irreversible: 'This cannot be undone.',
   longerLocks_one: '{{count}} app is already locked for longer, and stays so.',
   longerLocks_other:

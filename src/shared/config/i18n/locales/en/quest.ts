@@ -32,8 +32,6 @@ export const quest = {
     title: 'Well solved.',
     question: 'How long shall I lock {{app}}?',
     label: 'Lock duration',
-    midnight: 'Until midnight',
-    until: 'until {{time}}',
     choose: 'Choose how long',
     confirm: 'Lock until {{time}}',
   },
