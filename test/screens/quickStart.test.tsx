@@ -75,8 +75,16 @@ describe('Quick start', () => {
 
     await choosePreset(phone, 'Study');
 
+    expect(screen.getByText('Blocks Chat and Video at once')).toBeOnTheScreen();
+  });
+
+  it('names the preset and the apps that it applies to', async () => {
+    const phone = await renderQuickStart();
+
+    await choosePreset(phone, 'Bedtime');
+
     expect(
-      screen.getByText(/^Blocks (Video and Chat|Chat and Video) at once$/),
+      screen.getByText('Bedtime limits for Chat and Video'),
     ).toBeOnTheScreen();
   });
 
@@ -85,7 +93,6 @@ describe('Quick start', () => {
 
     await choosePreset(phone, 'Bedtime');
 
-    expect(screen.getByText('Applies now to 2 apps')).toBeOnTheScreen();
     expect(screen.queryByText(/^Blocks/)).toBeNull();
   });
 

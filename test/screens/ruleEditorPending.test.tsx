@@ -38,7 +38,9 @@ describe('rule editor: a field with a pending change', () => {
     await typeDailyCap(phone, '20');
 
     expect(screen.getByText('Cancels a pending change')).toBeOnTheScreen();
-    expect(screen.getByText('Daily cap to 60 min')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Daily cap will not change to 60 min'),
+    ).toBeOnTheScreen();
   });
 
   it('says that another looser value restarts the wait', async () => {

@@ -1,1 +1,2 @@
 export * from './model/dailyUsage';
+export * from './model/todayUsage';

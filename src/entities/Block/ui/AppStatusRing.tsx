@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useAppSelector} from '../../../shared/hooks';
-import {MINUTE_MS} from '../../../shared/lib/time';
 import {AppIcon, ProgressRing, tones} from '../../../shared/ui';
-import {getUsedMs} from '../../DailyUsage';
+import {selectTodayUsedMin} from '../../DailyUsage';
 import {selectRule} from '../../Rule';
 import {selectAppStatus} from '../model/appStatus';
 import type {BlockState} from '../model/blockState';
@@ -18,13 +17,11 @@ interface AppStatusRingProps {
   size: keyof typeof DIMENSIONS;
 }
 
-/** Uses whole minutes, so that the ring re-renders only when the figure beside it does. */
 function selectCapProgress(state: BlockState, appId: string): number {
   const {dailyCapMin} = selectRule(state, appId);
-  const usedMs = getUsedMs(state.dailyUsage, state.time.date, appId);
   return dailyCapMin === null
     ? 0
-    : Math.floor(usedMs / MINUTE_MS) / dailyCapMin;
+    : selectTodayUsedMin(state, appId) / dailyCapMin;
 }
 
 /** The app's icon in a ring that shows today's use against the daily cap, coloured by status. */

@@ -1,4 +1,5 @@
 export * from './formatLockCause';
 export * from './LockCountdown';
 export * from './LockDurationPicker';
+export * from './LockRing';
 export * from './OutlastingNotice';

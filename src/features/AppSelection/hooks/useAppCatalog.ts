@@ -21,7 +21,9 @@ export function useAppCatalog(): AppCatalogState {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<AppCatalogState['status']>('loading');
   const [apps, setApps] = useState<LaunchableApp[]>([]);
-  const [shownTotals, setShownTotals] = useState<UsageTotals | null>(null);
+  const [displayedTotals, setDisplayedTotals] = useState<UsageTotals | null>(
+    null,
+  );
   const [loadedTotals, setLoadedTotals] = useState<UsageTotals | null>(null);
 
   const reloadCatalog = useCallback(async () => {
@@ -29,7 +31,7 @@ export function useAppCatalog(): AppCatalogState {
     try {
       const catalog = await dispatch(loadAppCatalog());
       setApps(catalog.apps);
-      setShownTotals(catalog.usageTotals);
+      setDisplayedTotals(catalog.usageTotals);
       setStatus('loaded');
       setLoadedTotals(await catalog.usageQuery);
     } catch {
@@ -42,16 +44,18 @@ export function useAppCatalog(): AppCatalogState {
   }, [reloadCatalog]);
 
   const entries = useMemo(
-    () => createPickerEntries(apps, shownTotals),
-    [apps, shownTotals],
+    () => createPickerEntries(apps, displayedTotals),
+    [apps, displayedTotals],
   );
 
   return {
     status,
     entries,
-    order: shownTotals ? 'usage' : 'name',
+    order: displayedTotals ? 'usage' : 'name',
     sortByUsage:
-      loadedTotals && !shownTotals ? () => setShownTotals(loadedTotals) : null,
+      loadedTotals && !displayedTotals
+        ? () => setDisplayedTotals(loadedTotals)
+        : null,
     reloadCatalog,
   };
 }

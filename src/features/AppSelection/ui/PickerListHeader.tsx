@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatCommitmentDelay} from '../../../entities/Settings/ui';
 import {useAppSelector} from '../../../shared/hooks';
-import {Button, Icon, spacing, Text} from '../../../shared/ui';
+import {Icon, InlineButton, spacing, Text} from '../../../shared/ui';
 
 interface PickerListHeaderProps {
   order: 'usage' | 'name';
@@ -38,10 +38,9 @@ export function PickerListHeader({
           <View
             aria-hidden={!onSortByUsage}
             style={!onSortByUsage && styles.hidden}>
-            <Button
+            <InlineButton
               label={t('appPicker.sortByUsage')}
               variant="text"
-              size="compact"
               disabled={!onSortByUsage}
               onPress={() => onSortByUsage?.()}
             />

@@ -22,7 +22,7 @@ interface PickerRowProps {
   onToggle: (appId: string) => void;
 }
 
-function formatUse(usedMs: number): string {
+function formatUsage(usedMs: number): string {
   if (usedMs >= MINUTE_MS) {
     return formatDuration(usedMs);
   }
@@ -60,7 +60,7 @@ export const PickerRow = memo(function PickerRowContent({
         </Text>
         <View style={styles.details}>
           {usedMs !== null && (
-            <Text color="onSurfaceVariant">{formatUse(usedMs)}</Text>
+            <Text color="onSurfaceVariant">{formatUsage(usedMs)}</Text>
           )}
           {app.role !== 'other' && !isWatched && (
             <View style={styles.caution}>

@@ -3,7 +3,7 @@ import {selectActiveLock, selectAppLocks} from '../../../entities/Lock';
 import {selectWatchedApps} from '../../../entities/WatchedApp';
 import type {ElapsedTime} from '../../../shared/lib/time';
 
-export interface ManualLockSummary {
+interface ManualLockSummary {
   endsAt: ElapsedTime;
   appCount: number;
 }

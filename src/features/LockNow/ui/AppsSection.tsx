@@ -35,11 +35,11 @@ export function AppsSection({
   const styles = useStyles();
   const {isLargeText} = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownApps =
+  const visibleApps =
     isExpanded || apps.length <= MAX_COLLAPSED_TILE_COUNT
       ? apps
       : apps.slice(0, MAX_COLLAPSED_TILE_COUNT - 1);
-  const hiddenAppCount = apps.length - shownApps.length;
+  const hiddenAppCount = apps.length - visibleApps.length;
   const counts = {selected: selectedIds.length, total: apps.length};
   const isAllSelected = counts.selected === counts.total;
   const tileStyle = [styles.tile, isLargeText && styles.wideTile];
@@ -69,7 +69,7 @@ export function AppsSection({
         style={styles.header}
       />
       <View style={styles.grid}>
-        {shownApps.map(app => {
+        {visibleApps.map(app => {
           const isSelected = selectedIds.includes(app.id);
           return (
             <Touchable

@@ -8,7 +8,7 @@ import type {CurfewWindow} from '../../../entities/Rule';
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-export interface Preset {
+interface Preset {
   sittingLimitMin: number;
   dailyCapMin: number;
   curfews: [CurfewWindow];

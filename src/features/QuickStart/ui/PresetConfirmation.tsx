@@ -27,19 +27,24 @@ export function PresetConfirmation({
   const appIds = apps.map(app => app.id);
   const edits = createPresetEdits(presetId, appIds);
   const presetName = t(`quickStart.presets.${presetId}.name`);
+  const names = {
+    preset: presetName,
+    apps: formatAppNames(apps.map(app => app.label)),
+  };
   const {isSaving, saveEdits} = useRuleEditSave({
     edits,
     writeEdits: () => dispatch(applyPreset(presetId, appIds)),
-    savedMessage: t('quickStart.applied', {
-      preset: presetName,
-      apps: formatAppNames(apps.map(app => app.label)),
-    }),
+    savedMessage: t('quickStart.applied', names),
     onSaved,
   });
 
   return (
     <View style={styles.column}>
-      <ChangePreview edits={edits} isSaving={isSaving} isBrief />
+      <ChangePreview
+        edits={edits}
+        isSaving={isSaving}
+        summary={t('quickStart.summary', names)}
+      />
       <Button
         label={t('quickStart.usePreset', {preset: presetName})}
         onPress={saveEdits}

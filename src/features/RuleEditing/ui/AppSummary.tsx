@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Trans, useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppStatusChip, AppStatusRing} from '../../../entities/Block/ui';
-import {getUsedMs} from '../../../entities/DailyUsage';
+import {selectTodayUsedMin} from '../../../entities/DailyUsage';
 import {selectRule} from '../../../entities/Rule';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
@@ -12,9 +12,7 @@ import {spacing, Text} from '../../../shared/ui';
 export function AppSummary({app}: {app: WatchedApp}): ReactElement {
   const {t} = useTranslation();
   const capMin = useAppSelector(state => selectRule(state, app.id).dailyCapMin);
-  const usedMin = useAppSelector(({dailyUsage, time}) =>
-    Math.floor(getUsedMs(dailyUsage, time.date, app.id) / MINUTE_MS),
-  );
+  const usedMin = useAppSelector(state => selectTodayUsedMin(state, app.id));
 
   return (
     <View style={styles.summary}>

@@ -16,6 +16,7 @@ import {
   Card,
   CheckboxMark,
   FullScreenModal,
+  InlineButton,
   ListRow,
   ModalHeader,
   SectionHeader,
@@ -103,12 +104,11 @@ export function CopyRulesModal({
       <SectionHeader
         title={t('rules.copy.targets')}
         trailing={
-          <Button
+          <InlineButton
             label={t(
               isAllSelected ? 'rules.copy.selectNone' : 'rules.copy.selectAll',
             )}
             variant="text"
-            size="compact"
             onPress={() =>
               setSelectedIds(isAllSelected ? [] : targetApps.map(app => app.id))
             }

@@ -6,9 +6,8 @@ import {
   type CurfewWindow,
 } from '../../../entities/Rule';
 import {useTimeFormat} from '../../../entities/Time/ui';
-import {MINUTES_PER_DAY} from '../../../shared/lib/time';
+import {formatHour, MINUTES_PER_DAY} from '../../../shared/lib/time';
 import {createStyleHook, Text} from '../../../shared/ui';
-import {formatHour} from './formatHour';
 
 const NOON_MIN = MINUTES_PER_DAY / 2;
 const SCALE_INTERVAL_HOURS = 6;

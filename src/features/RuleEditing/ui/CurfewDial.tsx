@@ -10,11 +10,11 @@ import {
 import {useTimeFormat} from '../../../entities/Time/ui';
 import {
   formatDuration,
+  formatHour,
   MINUTE_MS,
   MINUTES_PER_DAY,
 } from '../../../shared/lib/time';
 import {Icon, Text, useAppTheme} from '../../../shared/ui';
-import {formatHour} from './formatHour';
 
 const SIZE = 248;
 const STROKE_WIDTH = 32;

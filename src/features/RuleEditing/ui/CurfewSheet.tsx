@@ -7,6 +7,7 @@ import {useDevice} from '../../../shared/hooks';
 import {
   Button,
   createStyleHook,
+  InlineButton,
   Sheet,
   Text,
   Touchable,
@@ -60,11 +61,10 @@ export function CurfewSheet({
       onDismiss={onDismiss}
       headerAction={
         onDelete && (
-          <Button
+          <InlineButton
             label={t('rules.curfew.delete')}
             icon="trash-can-outline"
             variant="dangerText"
-            size="compact"
             onPress={onDelete}
             style={styles.deleteButton}
           />

@@ -9,10 +9,10 @@ import {
 } from '../../../entities/Rule/ui';
 import {useTimeFormat} from '../../../entities/Time/ui';
 import {
-  Button,
   Card,
   Icon,
   IconTile,
+  InlineButton,
   SectionHeader,
   spacing,
   Text,
@@ -68,11 +68,10 @@ export function CurfewsCard({
         <SectionHeader
           title={getRuleFieldLabel('curfews')}
           trailing={
-            <Button
+            <InlineButton
               label={t('rules.curfew.add')}
               icon="plus"
               variant="text"
-              size="compact"
               disabled={isFull}
               onPress={() => setOpenCurfew(NEW_CURFEW)}
               style={styles.addButton}

@@ -5,7 +5,7 @@ import {AppStatusChip} from '../../../entities/Block/ui';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {
   AppIcon,
-  Button,
+  InlineButton,
   ModalHeader,
   spacing,
   useLayout,
@@ -58,14 +58,13 @@ export function EditorHeader({
       onClose={onClose}
       trailing={
         hasOtherApps && (
-          <Button
+          <InlineButton
             label={t(
               isLargeText ? 'rules.copy.shortTitle' : 'rules.copy.title',
             )}
             aria-label={t('rules.copy.title')}
             icon="content-copy"
             variant="text"
-            size="compact"
             disabled={isCopyDisabled}
             onPress={onCopy}
           />

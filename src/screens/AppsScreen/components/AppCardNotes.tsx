@@ -42,8 +42,7 @@ function PendingChangeNote({change}: {change: PendingChange}): ReactElement {
   const remainingMs = change.effectiveAt - useNow(MINUTE_MS);
   const text = t('apps.pending.note', {
     change: describePendingChange(change, is24HourFormat),
-    // A no-break space keeps the number on one line with its unit.
-    wait: formatCoarseDuration(remainingMs).replace(' ', '\u00a0'),
+    wait: formatCoarseDuration(remainingMs),
   });
 
   return <Note icon="timer-sand" color="onRewardContainer" text={text} />;

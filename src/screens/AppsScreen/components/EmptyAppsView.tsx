@@ -11,7 +11,7 @@ import {
   Knight,
 } from '../../../shared/ui/art';
 
-/** In a lower window, or under the permission banner, the tall header would push the button out of view. */
+/** In a shorter window, or under the permission banner, the tall header would push the button out of view. */
 const MIN_HEIGHT_FOR_TALL_HEADER = 760;
 
 export function EmptyAppsView({
@@ -22,17 +22,18 @@ export function EmptyAppsView({
   const {t} = useTranslation();
   const {height, isLandscape} = useLayout();
   const hasAllPermissions = useAppSelector(selectHasAllPermissions);
-  const hasRoom = hasAllPermissions && height >= MIN_HEIGHT_FOR_TALL_HEADER;
+  const hasTallHeader =
+    hasAllPermissions && height >= MIN_HEIGHT_FOR_TALL_HEADER;
 
   return (
     <IllustratedScreen
       title={t('apps.title')}
-      headerHeight={hasRoom ? HEADER_HEIGHTS.empty : HEADER_HEIGHTS.apps}
+      headerHeight={hasTallHeader ? HEADER_HEIGHTS.empty : HEADER_HEIGHTS.apps}
       centerFigure={<Knight pose="rest" />}>
       <PermissionBanner />
       <EmptyState
         title={t('apps.empty.title')}
-        titleVariant={hasRoom ? 'headlineMedium' : 'titleLarge'}
+        titleVariant={hasTallHeader ? 'headlineMedium' : 'titleLarge'}
         style={isLandscape && styles.row}
         message={t('apps.empty.message')}
         action={

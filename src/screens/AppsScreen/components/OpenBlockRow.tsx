@@ -5,7 +5,7 @@ import {selectAnswerableBlock} from '../../../entities/Block';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {openBlock} from '../../../features/Quest';
 import {useAppDispatch, useAppSelector} from '../../../shared/hooks';
-import {Button, createStyleHook, Text} from '../../../shared/ui';
+import {createStyleHook, InlineButton, Text} from '../../../shared/ui';
 
 /** Some phones refuse to start the overlay activity from the background, so a block also opens from here. */
 export function OpenBlockRow({app}: {app: WatchedApp}): ReactElement | null {
@@ -24,11 +24,10 @@ export function OpenBlockRow({app}: {app: WatchedApp}): ReactElement | null {
       <Text variant="labelLarge" color="onRewardContainer" style={styles.text}>
         {t('apps.card.openBlock')}
       </Text>
-      <Button
+      <InlineButton
         label={t('apps.card.answer')}
         aria-label={t('apps.card.answerLabel', {appLabel: app.label})}
         variant="reward"
-        size="compact"
         onPress={() => dispatch(openBlock(app.id))}
       />
     </View>

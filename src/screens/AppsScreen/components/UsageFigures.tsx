@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {getUsedMs} from '../../../entities/DailyUsage';
+import {selectTodayUsedMin} from '../../../entities/DailyUsage';
 import {selectRule} from '../../../entities/Rule';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
@@ -33,9 +33,7 @@ function UsageFigure({
 export function UsageFigures({app}: {app: WatchedApp}): ReactElement {
   const {t} = useTranslation();
   const rule = useAppSelector(state => selectRule(state, app.id));
-  const todayMin = useAppSelector(({dailyUsage, time}) =>
-    Math.floor(getUsedMs(dailyUsage, time.date, app.id) / MINUTE_MS),
-  );
+  const todayMin = useAppSelector(state => selectTodayUsedMin(state, app.id));
   const sittingMin = useAppSelector(({sittings}) =>
     Math.floor((sittings[app.id]?.usedMs ?? 0) / MINUTE_MS),
   );

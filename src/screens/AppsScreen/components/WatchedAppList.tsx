@@ -7,7 +7,7 @@ import {selectWatchedApps, type WatchedApp} from '../../../entities/WatchedApp';
 import {ManualLockCountdown} from '../../../features/LockNow';
 import {PermissionBanner} from '../../../features/Permissions';
 import {useAppSelector} from '../../../shared/hooks';
-import {Button, HeaderChip, SectionHeader} from '../../../shared/ui';
+import {HeaderChip, InlineButton, SectionHeader} from '../../../shared/ui';
 import {HEADER_HEIGHTS, IllustratedList, Knight} from '../../../shared/ui/art';
 import type {ModalRoute} from '../lib/modalRoute';
 import {AppCard} from './AppCard';
@@ -29,7 +29,7 @@ export const WatchedAppList = memo(function WatchedAppListContent({
 }: WatchedAppListProps): ReactElement {
   const {t} = useTranslation();
   const apps = useAppSelector(selectWatchedApps);
-  const isBlocking = useAppSelector(selectHasAllPermissions);
+  const hasAllPermissions = useAppSelector(selectHasAllPermissions);
   const openEditor = useCallback(
     (appId: string) => onOpenModal({name: 'ruleEditor', appId}),
     [onOpenModal],
@@ -45,7 +45,7 @@ export const WatchedAppList = memo(function WatchedAppListContent({
       headerHeight={HEADER_HEIGHTS.apps}
       minTextWidth={HEADER_ACTIONS_WIDTH}
       trailing={<GoldTodayChip />}
-      figure={isBlocking ? <EquippedKnight /> : <Knight pose="rest" />}
+      figure={hasAllPermissions ? <EquippedKnight /> : <Knight pose="rest" />}
       headerContent={<TodayTotal />}
       headerActions={
         <>
@@ -70,11 +70,10 @@ export const WatchedAppList = memo(function WatchedAppListContent({
         title={t('apps.watchedApps')}
         variant="titleLarge"
         trailing={
-          <Button
+          <InlineButton
             label={t('apps.addApps')}
             icon="plus"
-            size="compact"
-            variant={isBlocking ? 'primary' : 'tonal'}
+            variant={hasAllPermissions ? 'primary' : 'tonal'}
             onPress={() => onOpenModal({name: 'appPicker'})}
           />
         }

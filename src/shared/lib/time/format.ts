@@ -27,6 +27,14 @@ export function formatTimeOfDay(
   );
 }
 
+/** "18" or "6 PM". */
+export function formatHour(hour: number, is24HourFormat: boolean): string {
+  const pattern = i18n.t(
+    is24HourFormat ? 'time.patterns.hour24' : 'time.patterns.hour12',
+  );
+  return moment.utc(hour * HOUR_MS).format(pattern);
+}
+
 /** "Wed 13 Jan". */
 export function formatDate(localTime: LocalTime): string {
   return moment.utc(localTime).format(i18n.t('time.patterns.date'));

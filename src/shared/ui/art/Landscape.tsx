@@ -32,7 +32,6 @@ function getScale(
 interface LandscapeProps {
   /** Stars and high clouds. */
   hasStars?: boolean;
-  hasMoon?: boolean;
   /** Darkens the sky for light text. */
   hasScrim?: boolean;
   /** From the horizon to the bottom edge, in dp. */
@@ -43,7 +42,6 @@ interface LandscapeProps {
 export const Landscape = memo(
   ({
     hasStars = false,
-    hasMoon = false,
     hasScrim = false,
     groundHeight,
   }: LandscapeProps): ReactElement => (
@@ -62,7 +60,7 @@ export const Landscape = memo(
               scale={scale}
               top={horizonY - LANDSCAPE.horizonY * scale}
               hasStars={hasStars}
-              hasMoon={hasMoon}
+              hasMoon={false}
             />
             {hasScrim && (
               <FadeRect

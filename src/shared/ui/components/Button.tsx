@@ -1,50 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {createStyleHook, useAppTheme, type ColorToken} from '../theme';
+import {createStyleHook, useAppTheme} from '../theme';
+import {getButtonColors, type ButtonVariant} from './buttonColors';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
-
-export type ButtonVariant =
-  | 'primary'
-  | 'tonal'
-  | 'neutral'
-  | 'reward'
-  | 'danger'
-  | 'success'
-  | 'text'
-  | 'dangerText'
-  | 'neutralText';
-
-interface ButtonColors {
-  background?: ColorToken;
-  foreground: ColorToken;
-}
-
-const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
-  primary: {background: 'primary', foreground: 'onPrimary'},
-  tonal: {background: 'primaryContainer', foreground: 'onPrimaryContainer'},
-  neutral: {background: 'surfaceVariant', foreground: 'onSurface'},
-  reward: {background: 'reward', foreground: 'onReward'},
-  danger: {background: 'error', foreground: 'onError'},
-  success: {background: 'successContainer', foreground: 'onSuccessContainer'},
-  text: {foreground: 'primary'},
-  dangerText: {foreground: 'error'},
-  neutralText: {foreground: 'onSurface'},
-};
-
-function getButtonColors(
-  variant: ButtonVariant,
-  isDisabled: boolean,
-): ButtonColors {
-  const colors = VARIANT_COLORS[variant];
-  return isDisabled
-    ? {
-        background: colors.background && 'surfaceVariant',
-        foreground: 'onSurfaceVariant',
-      }
-    : colors;
-}
 
 export interface ButtonProps extends Omit<
   TouchableProps,
@@ -58,7 +18,10 @@ export interface ButtonProps extends Omit<
   icon?: IconName;
 }
 
-/** Built on Paper's ripple, because Paper's Button truncates its label to one line. */
+/**
+ * For a label that may wrap, or has a caption. It is built on Paper's ripple, because Paper's
+ * Button always truncates to one line. A label of a word or two takes `InlineButton`.
+ */
 export function Button({
   label,
   caption,

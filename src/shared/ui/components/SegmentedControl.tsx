@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useDisplay} from '../display';
 import {useLayout} from '../hooks';
-import {createStyleHook, spacing} from '../theme';
+import {createStyleHook, MIN_TOUCH_TARGET, spacing} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+/** In dp at font scale 1, with a segment's share of the screen's padding. */
+const MIN_SEGMENT_WIDTH = 92;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -14,6 +18,7 @@ interface SegmentedControlProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Equal segments in one row, or in one column when large text leaves no room for the row. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -22,13 +27,16 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const {isLargeText} = useLayout();
+  const {width, isLargeText} = useLayout();
+  const {fontScale} = useDisplay();
+  const isStacked =
+    isLargeText && options.length * MIN_SEGMENT_WIDTH * fontScale > width;
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, isLargeText && styles.wrappingTrack, style]}>
+      style={[styles.track, !isStacked && styles.row, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -36,11 +44,13 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{top: spacing.xs, bottom: spacing.xs}}
+            hitSlop={
+              isStacked ? undefined : {top: spacing.xs, bottom: spacing.xs}
+            }
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isLargeText ? styles.contentWidth : styles.equalWidth,
+              isStacked ? styles.stackedSegment : styles.equalWidth,
               isSelected && styles.selected,
             ]}>
             <Text
@@ -58,12 +68,11 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createStyleHook(({colors, radii}) => ({
   track: {
-    flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.panel,
     backgroundColor: colors.surfaceVariant,
   },
-  wrappingTrack: {flexWrap: 'wrap'},
+  row: {flexDirection: 'row'},
   segment: {
     justifyContent: 'center',
     minHeight: 40,
@@ -71,6 +80,6 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     borderRadius: radii.panel - spacing.xs,
   },
   equalWidth: {flex: 1},
-  contentWidth: {flexGrow: 1, paddingHorizontal: spacing.md},
+  stackedSegment: {minHeight: MIN_TOUCH_TARGET},
   selected: {backgroundColor: colors.primary},
 }));

@@ -21,7 +21,10 @@ interface SelectableChipProps extends Omit<
   icon?: IconName;
 }
 
-/** A circle for a short label and a pill for a longer one. */
+/**
+ * A circle for a short label and a pill for a longer one. Not Paper's Chip, which cannot report a
+ * checked state, so screen readers would announce every radio and checkbox as unchecked.
+ */
 export function SelectableChip({
   label,
   isSelected,

@@ -13,14 +13,12 @@ const MIN_OPACITY = 0.5;
 interface SkeletonProps {
   width?: DimensionValue;
   height: number;
-  borderRadius?: number;
 }
 
 /** A pulsing placeholder. The view around a group of them carries the loading label. */
 export function Skeleton({
   width = '100%',
   height,
-  borderRadius = radii.full,
 }: SkeletonProps): ReactElement {
   const {colors} = useAppTheme();
   const opacity = useSharedValue(1);
@@ -40,7 +38,12 @@ export function Skeleton({
     <Animated.View
       aria-hidden
       style={[
-        {width, height, borderRadius, backgroundColor: colors.surfaceVariant},
+        {
+          width,
+          height,
+          borderRadius: radii.full,
+          backgroundColor: colors.surfaceVariant,
+        },
         pulse,
       ]}
     />

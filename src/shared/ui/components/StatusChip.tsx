@@ -11,7 +11,10 @@ interface StatusChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Not Paper's Chip, which screen readers announce as a disabled button when it has no action. */
+/**
+ * Not Paper's Chip, which truncates a label such as "Locked until 1:20 AM tomorrow", and which
+ * screen readers announce as a disabled button when it has no action.
+ */
 export function StatusChip({
   label,
   tone,

@@ -6,9 +6,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {TextInput} from 'react-native-paper';
-import {useControlledText, type ControlledText} from '../hooks';
+import {useControlledText, useLayout, type ControlledText} from '../hooks';
 import {createStyleHook} from '../theme';
 import {FieldError} from './FieldError';
+import {Text} from './Text';
 
 type KeyboardProps = Pick<
   TextInputProps,
@@ -42,15 +43,22 @@ export function TextField({
   ...keyboardProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const {isLargeText} = useLayout();
   const textProps = useControlledText({value, onChangeText});
 
   return (
     <View style={[styles.field, style]}>
+      {/* Paper's floating label keeps to one line of a fixed height, which clips large text. */}
+      {isLargeText && (
+        <Text aria-hidden color="onSurfaceVariant">
+          {label}
+        </Text>
+      )}
       <TextInput
         mode="outlined"
         // In landscape, Android would replace the screen with a full-screen editor.
         disableFullscreenUI
-        label={label}
+        label={isLargeText ? undefined : label}
         aria-label={label}
         error={isInvalid}
         outlineStyle={styles.outline}

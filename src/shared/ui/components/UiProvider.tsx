@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {Portal} from 'react-native-paper';
 import {ThemeProvider} from '../theme';
+import {DoubleTapGuard} from './modal/DoubleTapGuard';
 import {BaseLayer, LayerStackProvider} from './modal/LayerStack';
 import {ToastProvider} from './Toast';
 
@@ -16,6 +17,7 @@ export function UiProvider({children}: PropsWithChildren): ReactElement {
           <Portal.Host>
             <BaseLayer>{children}</BaseLayer>
           </Portal.Host>
+          <DoubleTapGuard />
         </ToastProvider>
       </LayerStackProvider>
     </ThemeProvider>

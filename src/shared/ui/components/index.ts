@@ -1,5 +1,6 @@
 export {AppIcon} from './AppIcon';
-export {Button, type ButtonProps, type ButtonVariant} from './Button';
+export {Button, type ButtonProps} from './Button';
+export type {ButtonVariant} from './buttonColors';
 export {Callout} from './Callout';
 export {Card} from './Card';
 export {DurationPicker, type DurationOption} from './DurationPicker';
@@ -12,6 +13,7 @@ export {HeaderChip} from './HeaderChip';
 export {Icon, type IconName} from './Icon';
 export {IconButton} from './IconButton';
 export {IconTile} from './IconTile';
+export {InlineButton} from './InlineButton';
 export {KeyboardSafeView} from './KeyboardSafeView';
 export {ListRow} from './ListRow';
 export {ConfirmDialog} from './modal/ConfirmDialog';

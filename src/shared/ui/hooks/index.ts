@@ -1,3 +1,3 @@
 export {useBackHandler} from './useBackHandler';
 export {useControlledText, type ControlledText} from './useControlledText';
-export {useLayout, type Layout} from './useLayout';
+export {useLayout} from './useLayout';

@@ -5,7 +5,7 @@ const NARROW_WIDTH = 360;
 const WIDE_WIDTH = 560;
 const LARGE_FONT_SCALE = 1.3;
 
-export interface Layout {
+interface Layout {
   /** Of the whole window in dp, system bars included. */
   width: number;
   height: number;

@@ -5,7 +5,6 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import {darkColors, lightColors, type Colors} from './colors';
-import {motion} from './motion';
 import {radii} from './radii';
 import {spacing} from './spacing';
 import {typography} from './typography';
@@ -15,10 +14,9 @@ export interface AppTheme extends MD3Theme {
   spacing: typeof spacing;
   radii: typeof radii;
   typography: typeof typography;
-  motion: typeof motion;
 }
 
-// Paper draws only its fields and toasts with these; both use the body and label variants.
+// The Paper components in use draw only the body and label variants, so one family serves.
 const paperFonts = configureFonts({
   config: {fontFamily: typography.bodyLarge.fontFamily, letterSpacing: 0},
 });
@@ -48,7 +46,6 @@ function createTheme(
     spacing,
     radii,
     typography,
-    motion,
   };
 }
 

@@ -25,15 +25,15 @@ interface ChangePreviewProps {
   edits: readonly AppRuleEdit[];
   /** Keeps the rows as they are, so that they do not turn into "Nothing would change" as the save lands. */
   isSaving: boolean;
-  /** Leaves out the values and the delay when nothing waits, for a screen that already shows them. */
-  isBrief?: boolean;
+  /** Replaces the values and the delay when nothing waits, for a screen that already shows them. */
+  summary?: string;
 }
 
 /** Says what saving `edits` would apply now, what would wait, and which apps it would block. */
 export function ChangePreview({
   edits,
   isSaving,
-  isBrief = false,
+  summary,
 }: ChangePreviewProps): ReactElement {
   const timeFormat = useTimeFormat();
   // `state.time` is the time of the last engine run, which can be minutes old while a form is open.
@@ -42,7 +42,7 @@ export function ChangePreview({
   const rows = useAppSelector(
     state => {
       const time = {...state.time, nowAt, localTime, date: getDate(localTime)};
-      return selectPreviewRows({...state, time}, edits, {timeFormat, isBrief});
+      return selectPreviewRows({...state, time}, edits, {timeFormat, summary});
     },
     (previous, next) =>
       isSaving || JSON.stringify(previous) === JSON.stringify(next),

@@ -14,8 +14,8 @@ export interface PreviewRow {
 
 export interface PreviewOptions {
   timeFormat: TimeFormat;
-  /** The screen already shows the values and the delay, so an edit that applies in full needs no lines. */
-  isBrief: boolean;
+  /** The only line of the "Applies now" row when nothing waits. */
+  summary?: string;
 }
 
 function formatNames(apps: AppEditDescription[]): string {
@@ -80,7 +80,7 @@ function createDelayedRows(apps: AppEditDescription[]): PreviewRow[] {
 export function selectPreviewRows(
   state: CommitmentState,
   edits: readonly AppRuleEdit[],
-  {timeFormat, isBrief}: PreviewOptions,
+  {timeFormat, summary}: PreviewOptions,
 ): PreviewRow[] {
   const apps = edits.map(appEdit =>
     describeAppEdit(state, appEdit, {
@@ -109,12 +109,9 @@ export function selectPreviewRows(
       },
     ];
   }
-  if (isBrief && !rows.some(row => row.kind === 'delayed')) {
-    const title = i18n.t('rules.preview.immediateForApps', {
-      count: apps.length,
-    });
+  if (summary !== undefined && !rows.some(row => row.kind === 'delayed')) {
     return rows.map(row =>
-      row.kind === 'immediate' ? {...row, title, lines: []} : row,
+      row.kind === 'immediate' ? {...row, lines: [summary]} : row,
     );
   }
   return rows;

@@ -19,8 +19,6 @@ interface IllustratedScreenProps extends IllustratedHeaderProps {
   footer?: ReactNode;
   /** At the sides of the screen and the top of the panel, in dp. */
   padding?: number;
-  /** Between the panel's children, in dp. */
-  gap?: number;
   scrollRef?: Ref<Animated.ScrollView>;
 }
 
@@ -29,7 +27,6 @@ export function IllustratedScreen({
   children,
   footer,
   padding = spacing.lg,
-  gap = spacing.md,
   scrollRef,
   ...header
 }: IllustratedScreenProps): ReactElement {
@@ -37,7 +34,7 @@ export function IllustratedScreen({
   const {isLandscape, isLargeText} = useLayout();
   const sidePadding = useSidePadding(padding);
   const {scrimOpacity, handleScroll} = useScrimScroll();
-  const panelSpacing = {paddingTop: padding, gap};
+  const panelPadding = {paddingTop: padding};
   const footerInset = {paddingBottom: useSafeAreaInsets().bottom + spacing.sm};
   // A pinned footer would leave too little of the window for the content.
   const isFooterPinned = !isLandscape && !isLargeText;
@@ -55,7 +52,7 @@ export function IllustratedScreen({
         onScroll={handleScroll}>
         <IllustratedHeader {...header} sidePadding={sidePadding} />
         <View
-          style={[styles.panel, styles.screenPanel, sidePadding, panelSpacing]}>
+          style={[styles.panel, styles.screenPanel, sidePadding, panelPadding]}>
           {children}
         </View>
         {!isFooterPinned && footerView}

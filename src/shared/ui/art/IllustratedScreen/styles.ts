@@ -10,7 +10,7 @@ export const useStyles = createStyleHook(({colors, radii, spacing}) => ({
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.background,
   },
-  screenPanel: {flexGrow: 1, paddingBottom: spacing.lg},
+  screenPanel: {flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg},
   listPanel: {
     gap: spacing.md,
     paddingTop: spacing.lg,

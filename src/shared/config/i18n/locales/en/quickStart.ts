@@ -19,5 +19,6 @@ export const quickStart = {
   noPreset: 'Choose a preset',
   usePreset: 'Use {{preset}}',
   setLimitsManually: 'Set limits myself',
+  summary: '{{preset}} limits for {{apps}}',
   applied: '{{preset}} is set for {{apps}}',
 } as const;

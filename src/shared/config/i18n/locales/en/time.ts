@@ -3,6 +3,8 @@ export const time = {
   patterns: {
     time24: 'HH:mm',
     time12: 'h:mm\u00a0A',
+    hour24: 'HH',
+    hour12: 'h\u00a0A',
     date: 'ddd\u00a0D\u00a0MMM',
   },
   today: 'today',
