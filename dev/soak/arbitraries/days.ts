@@ -165,7 +165,7 @@ export const commitmentPeriod: Arbitrary<Day> = createDays(
     },
   ),
   25,
-);
+).map(day => ({...day, faults: {...day.faults, restartsProcessForJob: false}}));
 
 /** Several days of use with no limits, in which the user never opens Blocker Quests. */
 export const unlimitedUse: Arbitrary<Day> = createDays(

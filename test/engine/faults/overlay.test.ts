@@ -126,6 +126,14 @@ describe('the overlay', () => {
     },
   );
 
+  it('leaves an app whose blocked split-screen partner had already closed', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, LATE_EVENTS);
+    await phone.device.openSplitScreen([CHAT, VIDEO]);
+    await phone.advanceSeconds(1);
+    await phone.openAppFor(10, 'chat');
+    expect(phone.device.listPackagesInUse()).toEqual([CHAT]);
+  });
+
   it('does not appear for a slow answer after the user has moved on', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW);
     await phone.device.delayUsageCalls(1, 1500);

@@ -8,6 +8,8 @@ import {MINUTE_MS, SECOND_MS, type ElapsedTime} from '../../../shared/lib/time';
 const STOP_TIMEOUT_MS = MINUTE_MS;
 /** An app that is opened from the home screen resumes within this time of the home app's pause. */
 const LAUNCH_TIMEOUT_MS = 3 * SECOND_MS;
+/** The overlay pauses both apps of a split screen within this time. */
+const SAME_SWITCH_MS = 100;
 
 /** A usage event on the elapsed timeline. */
 export interface ForegroundEvent {
@@ -34,8 +36,9 @@ export interface Foreground {
   resumedActivities: readonly ResumedActivity[];
   /** Two instances can share a class, so the stop that follows a pause must close nothing. */
   pausesAwaitingStop: readonly ForegroundEvent[];
-  /** The packages that paused since an activity other than the overlay last resumed. */
+  /** The packages that closed last, at `appClosedAt`, if only the overlay has resumed since. */
   packagesBehindOverlay: readonly string[];
+  appClosedAt: ElapsedTime;
   /** The time of the home app's latest pause or stop. */
   homeClosedAt: ElapsedTime;
   isScreenOn: boolean;
@@ -48,6 +51,7 @@ export const EMPTY_FOREGROUND: Foreground = {
   resumedActivities: [],
   pausesAwaitingStop: [],
   packagesBehindOverlay: [],
+  appClosedAt: -Infinity,
   homeClosedAt: -Infinity,
   isScreenOn: true,
   isKeyguardShown: false,
@@ -147,15 +151,25 @@ function removeActivity(
   if (!activity) {
     return foreground;
   }
-  const {resumedActivities, packagesBehindOverlay} = foreground;
+  const resumedActivities = foreground.resumedActivities.filter(
+    resumed => resumed !== activity,
+  );
+  if (
+    event.className === OVERLAY_ACTIVITY_CLASS_NAME ||
+    isReplaced(activity, event)
+  ) {
+    return {...foreground, resumedActivities};
+  }
+  // An app that closed earlier had left the split screen before the overlay came.
+  const isSameSwitch = event.at - foreground.appClosedAt <= SAME_SWITCH_MS;
   return {
     ...foreground,
-    resumedActivities: resumedActivities.filter(
-      resumed => resumed !== activity,
-    ),
-    packagesBehindOverlay: isReplaced(activity, event)
-      ? packagesBehindOverlay
-      : [...packagesBehindOverlay, event.packageName],
+    resumedActivities,
+    packagesBehindOverlay: [
+      ...(isSameSwitch ? foreground.packagesBehindOverlay : []),
+      event.packageName,
+    ],
+    appClosedAt: event.at,
   };
 }
 
