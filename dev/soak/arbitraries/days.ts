@@ -177,6 +177,8 @@ export const unlimitedUse: Arbitrary<Day> = createDays(
   25,
 ).map(day => ({
   ...day,
+  // The first steps cross the end of the earning hours.
+  startTime: `${day.startTime.slice(0, 10)}T22:55:00`,
   rules: {},
   steps: day.steps.filter(step => step.action !== 'openMainActivity'),
 }));

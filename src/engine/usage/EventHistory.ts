@@ -101,7 +101,7 @@ export class EventHistory {
       : events.filter(event => !this.staleKeys.has(getEventKey(event)));
   }
 
-  /** Looks for the anchor's event where a shifted history would have it. */
+  /** Looks for the anchor's event under the old clock and under the new one. */
   async detectClockChange(
     anchor: HistoryAnchor,
     time: CurrentTime,
@@ -114,15 +114,36 @@ export class EventHistory {
     if (!lastEvent) {
       return 'shifted';
     }
-    const toleranceMs = Math.min(SECOND_MS, Math.floor(jumpMs / 2));
-    const events = await queryEvents(
-      this.device,
-      {start: lastEvent.at - toleranceMs, end: lastEvent.at + toleranceMs},
-      time.wallOffsetMs,
+    const hasEventNear = async (
+      wallOffsetMs: number,
+      toleranceMs: number,
+    ): Promise<boolean> => {
+      const range = {
+        start: lastEvent.at - toleranceMs,
+        end: lastEvent.at + toleranceMs + 1,
+      };
+      const events = await queryEvents(this.device, range, wallOffsetMs);
+      return events.some(event => event.className === lastEvent.className);
+    };
+    // An unchanged timestamp matches exactly. Android's shift is not exact to the millisecond.
+    const isShifted =
+      !(await hasEventNear(anchor.wallOffsetMs, 0)) &&
+      (await hasEventNear(time.wallOffsetMs, SECOND_MS));
+    return isShifted ? 'shifted' : 'unshifted';
+  }
+
+  /** Extends `staleUntilAt` over the events that a dead process missed before a reboot. */
+  async includeFutureEvents(
+    anchor: HistoryAnchor,
+    nowAt: ElapsedTime,
+  ): Promise<HistoryAnchor> {
+    const start = Math.max(
+      nowAt + MAX_EVENT_DELAY_MS,
+      anchor.staleUntilAt ?? -Infinity,
     );
-    return events.some(event => event.className === lastEvent.className)
-      ? 'shifted'
-      : 'unshifted';
+    const range = {start, end: start + DAY_MS};
+    const events = await queryEvents(this.device, range, anchor.wallOffsetMs);
+    return {...anchor, staleUntilAt: events.pop()?.at ?? anchor.staleUntilAt};
   }
 
   /** Marks the stale events from `startAt` on, before new ones can mix with them. */
@@ -133,10 +154,9 @@ export class EventHistory {
     if (staleUntilAt === null || staleUntilAt <= startAt) {
       return;
     }
-    // The anchor misses the events of a process that was dead at the change, hence one day more.
     const range = {
       start: Math.max(startAt, staleUntilAt - MAX_EVENT_AGE_MS),
-      end: staleUntilAt + DAY_MS,
+      end: staleUntilAt + 1,
     };
     for (const event of await queryEvents(this.device, range, wallOffsetMs)) {
       this.staleKeys.add(getEventKey(event));

@@ -186,7 +186,14 @@ export class UsageReader {
     const {nowAt, wallOffsetMs} = query.time;
     const anchor =
       query.clockChange === 'unshifted'
-        ? alignAfterMissedChange(query.anchor, query.time, bootAt >= settledAt)
+        ? await this.history.includeFutureEvents(
+            alignAfterMissedChange(
+              query.anchor,
+              query.time,
+              bootAt >= settledAt,
+            ),
+            nowAt,
+          )
         : {...query.anchor, wallOffsetMs};
     const finalUntilAt = nowAt - MAX_EVENT_DELAY_MS;
     await this.history.markStaleEvents(finalUntilAt, anchor);

@@ -92,6 +92,30 @@ it('counts nothing twice after a boot with an earlier clock', async () => {
   expect(phone.video.dailyUsedSec).toBe(60);
 });
 
+it('does not replay an unwritten opening after a boot with an earlier clock', async () => {
+  const phone = await startPhone({});
+  await phone.openAppFor(1);
+  await phone.device.reboot({offDurationMs: 30_000, time: '2027-01-11T08:55'});
+  await phone.device.killProcess();
+  await phone.advanceSeconds(3600);
+  await phone.device.restartProcess();
+  expect(phone.video.dailyUsedSec).toBe(0);
+});
+
+it('does not take a similar event for proof that the history was shifted', async () => {
+  const phone = await startPhone(
+    {},
+    {keepsHistoryUnshifted: true},
+    {apiLevel: 26},
+  );
+  await phone.openAppFor(20);
+  await phone.goHomeFor(10);
+  // The home app paused exactly 20 s before its last event.
+  await phone.device.setClock('2027-01-11T09:00:15');
+  await phone.advanceSeconds(60);
+  expect(phone.video.dailyUsedSec).toBe(20);
+});
+
 describe('daylight saving', () => {
   it('starts a curfew whose start time is skipped', async () => {
     const curfews = [{start: '02:30', end: '06:00', days: EVERY_DAY}];
