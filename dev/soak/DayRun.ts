@@ -75,16 +75,17 @@ export class DayRun {
   }
 
   private async setUpApps(): Promise<void> {
+    // A real phone has a history, from which the engine knows what its Android version records.
+    await this.device.openMainActivity();
+    await this.device.advanceTime(5 * SECOND_MS);
+    await this.device.navigateHome();
+    await this.device.advanceTime(5 * SECOND_MS);
     await this.harness.startOnboarded(INITIAL_GOLD);
     for (const app of WATCHED_APP_NAMES) {
       const rule = this.day.rules[app] ?? {};
       await performAction(this.harness, {action: 'watchApp', app});
       await performAction(this.harness, {action: 'saveRule', app, rule});
     }
-    // A real phone has a history, from which the engine knows what its Android version records.
-    await this.device.openMainActivity();
-    await this.device.advanceTime(5 * SECOND_MS);
-    await this.device.navigateHome();
     await this.device.advanceTime(5 * SECOND_MS);
   }
 

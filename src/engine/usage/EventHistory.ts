@@ -112,7 +112,8 @@ export class EventHistory {
       return 'none';
     }
     if (!lastEvent) {
-      return 'shifted';
+      // With no evidence, assume the case that cannot count use twice.
+      return 'unshifted';
     }
     const hasEventNear = async (
       wallOffsetMs: number,
