@@ -35,10 +35,13 @@ export function displaceAnchor(
 ): HistoryAnchor {
   const jumpMs = getClockJumpMs(anchor, time);
   const {lastEvent, staleUntilAt} = anchor;
-  // A jump back puts the events from before it into the future.
+  // A jump back puts the events from before it into the future. Stale events that lie much further
+  // ahead will have expired when the clock reaches them.
+  const isNear =
+    staleUntilAt !== null && staleUntilAt < time.nowAt + MAX_EVENT_AGE_MS;
   const latestStaleAt =
     jumpMs < -MAX_EVENT_DELAY_MS
-      ? Math.max(time.nowAt, staleUntilAt ?? -Infinity)
+      ? Math.max(time.nowAt, isNear ? staleUntilAt : -Infinity)
       : staleUntilAt;
   return {
     wallOffsetMs: time.wallOffsetMs,
@@ -133,7 +136,7 @@ export class EventHistory {
     return isShifted ? 'shifted' : 'unshifted';
   }
 
-  /** Extends `staleUntilAt` over the events that a dead process missed before a reboot. */
+  /** Extends `staleUntilAt` over future events that it misses, such as the last ones before a reboot. */
   async includeFutureEvents(
     anchor: HistoryAnchor,
     nowAt: ElapsedTime,

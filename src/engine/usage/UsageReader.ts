@@ -232,7 +232,10 @@ export class UsageReader {
     );
     const readAnchor = updateAnchor(anchor, events, wallOffsetMs);
     const nextAnchor = isUnshifted
-      ? displaceAnchor(readAnchor, time)
+      ? await this.history.includeFutureEvents(
+          displaceAnchor(readAnchor, time),
+          time.nowAt,
+        )
       : readAnchor;
     if (clockChange !== 'none') {
       await this.history.markStaleEvents(time.nowAt, nextAnchor);

@@ -52,6 +52,17 @@ describe.each([
     expect(phone.video.dailyUsedSec).toBe(60);
   });
 
+  it('setting the clock back a year and then an hour counts nothing twice', async () => {
+    const phone = await startPhone({}, faults);
+    await phone.device.setClock('2026-01-11T09:00');
+    await phone.advanceSeconds(5);
+    await phone.openAppFor(60);
+    await phone.goHomeFor(10);
+    await phone.device.setClock('2026-01-11T08:00');
+    await phone.turnScreenOffFor(7200);
+    expect(phone.video.dailyUsedSec).toBe(60);
+  });
+
   it('a blocked app is covered after the clock was set back', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW, faults);
     await phone.device.setClock('2027-01-10T09:00');
