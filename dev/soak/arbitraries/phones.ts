@@ -47,7 +47,7 @@ export const phone: Arbitrary<Phone> = fc
   }));
 
 const HOME_STEP: DayStep = {action: 'navigateHome', waitMs: 0};
-const DIRECT_SWITCHES = ['openApp', 'openSplitScreen', 'openMainActivity'];
+const DIRECT_SWITCHES = ['openApp', 'openMainActivity'];
 
 /** Removes from `steps` the cases in which the events of a phone with `faults` are ambiguous. */
 export function adaptToPhone(
@@ -55,6 +55,10 @@ export function adaptToPhone(
   faults: Partial<Faults>,
 ): DayStep[] {
   return steps.flatMap((step): DayStep[] => {
+    // An unclosed app behind the overlay is exactly what an overlay in the other pane records.
+    if (faults.missingCloseProbability && step.action === 'openSplitScreen') {
+      return [HOME_STEP];
+    }
     // An unclosed app beside a newly resumed one is exactly what split screen records.
     if (
       faults.missingCloseProbability &&

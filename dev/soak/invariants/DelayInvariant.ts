@@ -37,7 +37,9 @@ export class DelayInvariant implements Invariant {
     for (const {id} of selectPendingChanges(next)) {
       if (!this.dueMsById.has(id)) {
         const delayMs = next.settings.commitmentDelayHours * HOUR_MS;
-        this.dueMsById.set(id, nowMs + delayMs);
+        // The store gets an edit after its write, so the request is as old as the run.
+        const requestMs = this.run.toTrueTime(next.checkpoint, next.time.nowAt);
+        this.dueMsById.set(id, requestMs + delayMs);
       }
     }
   }
