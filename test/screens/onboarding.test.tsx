@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {renderApp} from '../support/renderApp';
 
@@ -17,6 +17,16 @@ it('opens a fresh install on the introduction', async () => {
   await startOnboarding([]);
 
   expect(screen.getByRole('heading', {name: /Set a limit/})).toBeOnTheScreen();
+});
+
+it('keeps a double tap on "Begin" from opening system settings', async () => {
+  const phone = await startOnboarding([]);
+  fireEvent.press(screen.getByRole('button', {name: 'Begin'}));
+  await phone.advanceTime(200);
+
+  await phone.press(screen.getByRole('button', {name: 'Open settings'}));
+
+  expect(phone.device.getState().foreground).toEqual({kind: 'mainActivity'});
 });
 
 it.each([
