@@ -221,6 +221,16 @@ describe('an unanswered block', () => {
     expect(phone.getState().overlay.appId).toBe(VIDEO);
   });
 
+  it('is not offered while a permission is missing', async () => {
+    const phone = await renderApp({watchedApps: {[VIDEO]: LIMITS}});
+    await spendMinutesInApp(phone, VIDEO, 11);
+    await phone.runAction(({device}) => device.setPermission('overlay', false));
+
+    await phone.openMainActivity();
+
+    expect(screen.queryByText('The knight awaits your answer')).toBeNull();
+  });
+
   it('is not offered while a lock hides it', async () => {
     const phone = await renderApp({watchedApps: {[VIDEO]: LIMITS}});
     await spendMinutesInApp(phone, VIDEO, 11);

@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {createHarness} from '../../dev/harness';
+import {openBlock} from '../../src/features/Quest';
 import {buyItem} from '../../src/features/Rewards';
 import {PhoneDisplayProvider} from '../../src/shared/ui/display';
 import {
@@ -195,6 +196,18 @@ it('shows the equipped weapon on the knight who guards a curfew', async () => {
   expect(
     screen.getByTestId('arm-halberd', {includeHiddenElements: true}),
   ).toBeOnTheScreen();
+});
+
+it('does not open from our own screen while a permission is missing', async () => {
+  const phone = await renderBlock({sittingLimitMin: 1});
+  await phone.runAction(({device}) => device.setPermission('usage', false));
+  await phone.openMainActivity();
+  const {overlayHost} = phone.harness.app.engine.device;
+  const openOverlay = jest.spyOn(overlayHost, 'openStandaloneOverlay');
+
+  await phone.dispatch(openBlock(VIDEO));
+
+  expect(openOverlay).not.toHaveBeenCalled();
 });
 
 it('shows nothing while no app is blocked', async () => {

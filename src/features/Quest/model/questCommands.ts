@@ -1,6 +1,7 @@
 import type {EngineState, EngineThunk} from '../../../engine';
 import {HIDDEN_OVERLAY, selectAnswerableBlock} from '../../../entities/Block';
 import type {LockDuration} from '../../../entities/Lock';
+import {selectHasAllPermissions} from '../../../entities/Permission';
 import type {QuestAnswer} from '../../../entities/Quest';
 import type {Block} from '../../../entities/Sitting';
 import {
@@ -74,9 +75,20 @@ export function chooseLockDuration(duration: LockDuration): EngineThunk {
   );
 }
 
+/** While a permission is missing, the engine closes any overlay at once. */
+export function selectCanOpenBlock(state: EngineState, appId: string): boolean {
+  return (
+    selectHasAllPermissions(state) &&
+    selectAnswerableBlock(state, appId) !== null
+  );
+}
+
 /** Opens the app's unanswered block from our own screens, for phones that refuse background starts. */
 export function openBlock(appId: string): EngineThunk {
-  return (_dispatch, _getState, engine) => {
+  return async (_dispatch, getState, engine) => {
+    if (!selectCanOpenBlock(getState(), appId)) {
+      return 'unchanged';
+    }
     engine.device.overlayHost.openStandaloneOverlay();
     return engine.runEnforcement(state => ({
       ...state,

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {selectAnswerableBlock} from '../../../entities/Block';
 import type {WatchedApp} from '../../../entities/WatchedApp';
-import {openBlock} from '../../../features/Quest';
+import {openBlock, selectCanOpenBlock} from '../../../features/Quest';
 import {useAppDispatch, useAppSelector} from '../../../shared/hooks';
 import {createStyleHook, InlineButton, Text} from '../../../shared/ui';
 
@@ -12,11 +11,11 @@ export function OpenBlockRow({app}: {app: WatchedApp}): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const hasBlock = useAppSelector(
-    state => selectAnswerableBlock(state, app.id) !== null,
+  const canOpenBlock = useAppSelector(state =>
+    selectCanOpenBlock(state, app.id),
   );
 
-  if (!hasBlock) {
+  if (!canOpenBlock) {
     return null;
   }
   return (
