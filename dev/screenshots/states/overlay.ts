@@ -179,6 +179,21 @@ export const states: ScreenState[] = [
       await preview.overlay.getByText(/^1 of/).waitFor();
     },
   },
+  {
+    name: 'memory-screen-reader',
+    isMain: true,
+    isTransient: true,
+    setup: createQuestSetup('memory'),
+    async arrange(preview) {
+      await preview.runInPage(({setDisplay}) =>
+        setDisplay({isScreenReaderEnabled: true}),
+      );
+      await startQuest(preview);
+      await preview.overlay
+        .getByRole('button', {name: 'Hear it again'})
+        .waitFor();
+    },
+  },
   {name: 'failed', setup: createQuestSetup('arithmetic'), arrange: failQuest},
   {
     name: 'failed-memory',
@@ -235,6 +250,18 @@ export const states: ScreenState[] = [
     setup: createSetup({dailyCapMin: 15}),
     async arrange(preview) {
       await reachBlock(preview);
+      await pressButton(preview, 'Refuse');
+      await waitForCountdown(preview);
+    },
+  },
+  {
+    name: 'locked-outlasted-by-curfew',
+    setup: {
+      ...createSetup(NIGHT_CURFEW, '2027-01-12T23:00:00'),
+      is24HourFormat: false,
+    },
+    async arrange(preview) {
+      await reachCurfew(preview);
       await pressButton(preview, 'Refuse');
       await waitForCountdown(preview);
     },

@@ -6,5 +6,6 @@ export * from './ui/DurationSheet';
 export * from './ui/Keypad';
 export * from './ui/MemoryGrid';
 export * from './ui/MemoryProgress';
+export * from './ui/MemoryPrompt';
 export * from './ui/RiddleCard';
 export * from './ui/ShakeView';

@@ -23,7 +23,11 @@ export function AttemptsLeft({
           size={18}
         />
       ))}
-      <Text variant="labelLarge" aria-live="polite" style={styles.label}>
+      {/* On Android, only a View translates aria-live. */}
+      <Text
+        variant="labelLarge"
+        accessibilityLiveRegion="polite"
+        style={styles.label}>
         {t('quest.attemptsLeft', {count: remainingCount})}
       </Text>
     </View>

@@ -1,70 +1,76 @@
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {getMemorySymbol} from '../../../entities/Quest/ui';
-import {useIsScreenReaderEnabled} from './useIsScreenReaderEnabled';
 
-/** 120 ms in and 380 ms held. The fade out runs in the rest of the interval. */
-const FLASH_DURATION_MS = 500;
-const VISUAL_TIMING = {startDelayMs: 600, intervalMs: 800};
-/** Leaves time to speak the instruction, and then each symbol's name. */
-const SPOKEN_TIMING = {startDelayMs: 4000, intervalMs: 1600};
+/** A flash is 120 ms in and 380 ms held. Its fade out runs in the rest of the interval. */
+const VISUAL_TIMING = {startDelayMs: 600, flashMs: 500, intervalMs: 800};
+/** Leaves time to speak the prompt, and then each symbol's name. */
+const SPOKEN_TIMING = {startDelayMs: 4000, flashMs: 1300, intervalMs: 1600};
 
-export interface Playback {
+interface PlaybackState {
   flashingCellIndex: number | null;
   playedCount: number;
   isFinished: boolean;
 }
 
-const INITIAL_PLAYBACK: Playback = {
+interface PlaybackOptions {
+  isEnabled: boolean;
+  isSpoken: boolean;
+}
+
+const INITIAL_STATE: PlaybackState = {
   flashingCellIndex: null,
   playedCount: 0,
   isFinished: false,
 };
 
-/** Plays `sequence` from its start each time `isEnabled` becomes true. */
+/** Plays `sequence` from its start each time `isEnabled` becomes true, and on `restartPlayback`. */
 export function useSequencePlayback(
   sequence: readonly number[],
-  isEnabled: boolean,
-): Playback {
-  const {startDelayMs, intervalMs} = useIsScreenReaderEnabled()
-    ? SPOKEN_TIMING
-    : VISUAL_TIMING;
-  const [playback, setPlayback] = useState(INITIAL_PLAYBACK);
+  {isEnabled, isSpoken}: PlaybackOptions,
+): PlaybackState & {restartPlayback(): void} {
+  const [state, setState] = useState(INITIAL_STATE);
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     if (!isEnabled) {
       return;
     }
+    const {startDelayMs, flashMs, intervalMs} = isSpoken
+      ? SPOKEN_TIMING
+      : VISUAL_TIMING;
     const timeoutIds = sequence.flatMap((cellIndex, index) => {
-      const flashDelayMs = startDelayMs + index * intervalMs;
       const playedCount = index + 1;
-      return [
-        setTimeout(() => {
+
+      function startFlash(): void {
+        if (isSpoken) {
           AccessibilityInfo.announceForAccessibility(
             getMemorySymbol(cellIndex).name,
           );
-          setPlayback({
-            flashingCellIndex: cellIndex,
-            playedCount,
-            isFinished: false,
-          });
-        }, flashDelayMs),
-        setTimeout(
-          () =>
-            setPlayback({
-              flashingCellIndex: null,
-              playedCount,
-              isFinished: playedCount === sequence.length,
-            }),
-          flashDelayMs + FLASH_DURATION_MS,
-        ),
+        }
+        setState({
+          flashingCellIndex: cellIndex,
+          playedCount,
+          isFinished: false,
+        });
+      }
+
+      function endFlash(): void {
+        const isFinished = playedCount === sequence.length;
+        setState({flashingCellIndex: null, playedCount, isFinished});
+      }
+
+      const flashDelayMs = startDelayMs + index * intervalMs;
+      return [
+        setTimeout(startFlash, flashDelayMs),
+        setTimeout(endFlash, flashDelayMs + flashMs),
       ];
     });
     return () => {
       timeoutIds.forEach(clearTimeout);
-      setPlayback(INITIAL_PLAYBACK);
+      setState(INITIAL_STATE);
     };
-  }, [sequence, isEnabled, startDelayMs, intervalMs]);
+  }, [sequence, isEnabled, isSpoken, restartCount]);
 
-  return playback;
+  return {...state, restartPlayback: () => setRestartCount(restartCount + 1)};
 }

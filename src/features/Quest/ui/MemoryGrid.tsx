@@ -30,7 +30,7 @@ export function MemoryGrid({state, size}: MemoryGridProps): ReactElement {
           key={cellIndex}
           cellIndex={cellIndex}
           size={cellSize}
-          isEnabled={state.isAcceptingInput}
+          isEnabled={state.phase === 'input'}
           isFlashing={cellIndex === state.flashingCellIndex}
           tapResult={
             cellIndex === state.lastTappedCellIndex ? lastTapResult : null

@@ -5,25 +5,25 @@ import {createStyleHook, Text} from '../../../shared/ui';
 
 interface MemoryProgressProps {
   completedCount: number;
-  length: number;
+  totalCount: number;
 }
 
 export function MemoryProgress({
   completedCount,
-  length,
+  totalCount,
 }: MemoryProgressProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {Array.from({length}, (_, index) => (
+      {Array.from({length: totalCount}, (_, index) => (
         <View
           key={index}
           style={[styles.dot, index < completedCount && styles.completedDot]}
         />
       ))}
       <Text variant="labelLarge" color="onSurfaceVariant">
-        {t('quest.memory.progress', {position: completedCount, length})}
+        {t('quest.memory.progress', {completedCount, totalCount})}
       </Text>
     </View>
   );

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {MemoryQuest} from '../../../entities/Quest';
 import {
   MemoryGrid,
   MemoryProgress,
+  MemoryPrompt,
   useMemoryQuest,
 } from '../../../features/Quest';
-import {spacing, Text, useLayout} from '../../../shared/ui';
+import {spacing, useLayout} from '../../../shared/ui';
 import {useDisplay} from '../../../shared/ui/display';
 import {QuestLayout, type QuestStepProps} from './QuestLayout';
 
@@ -34,18 +34,13 @@ function useGridSize(): number {
 }
 
 export function MemoryStep(props: QuestStepProps<MemoryQuest>): ReactElement {
-  const {t} = useTranslation();
   const {isWide} = useLayout();
   const gridSize = useGridSize();
-  const state = useMemoryQuest(props.quest);
-  const isRetry =
-    !state.isAcceptingInput && (state.isWrong || props.failedAttemptCount > 0);
-  const watchKey = isRetry ? 'quest.memory.watchAgain' : 'quest.memory.watch';
-  const watchColor = isRetry ? 'error' : 'onSurfaceVariant';
+  const state = useMemoryQuest(props.quest, props.failedAttemptCount);
   const progress = (
     <MemoryProgress
       completedCount={state.completedCount}
-      length={props.quest.sequence.length}
+      totalCount={props.quest.sequence.length}
     />
   );
 
@@ -55,13 +50,7 @@ export function MemoryStep(props: QuestStepProps<MemoryQuest>): ReactElement {
       controlsWidth={gridSize}
       prompt={
         <>
-          <Text
-            variant="bodyLarge"
-            color={state.isAcceptingInput ? 'onSurface' : watchColor}
-            align={isWide ? 'center' : 'left'}
-            aria-live="polite">
-            {t(state.isAcceptingInput ? 'quest.memory.repeat' : watchKey)}
-          </Text>
+          <MemoryPrompt state={state} />
           {isWide && progress}
         </>
       }

@@ -49,7 +49,8 @@ export function ChangePreview({
   );
 
   return (
-    <View aria-live="polite" style={styles.rows}>
+    // Android would flatten this view, and drop its live region.
+    <View collapsable={false} aria-live="polite" style={styles.rows}>
       {rows.map(({kind, title, lines}) => (
         <Callout
           key={title}

@@ -12,10 +12,18 @@ export const quest = {
     deleteDigit: 'Delete',
   },
   memory: {
-    watch: 'Watch the order, then tap it back.',
-    watchAgain: 'Not quite. Watch it again.',
-    repeat: 'Your turn. Tap them in order.',
-    progress: '{{position}} of {{length}}',
+    visual: {
+      playback: 'Watch the order, then tap it back.',
+      retryPlayback: 'Not quite. Watch it again.',
+      input: 'Your turn. Tap them in order.',
+    },
+    spoken: {
+      playback: 'Listen to the order of the symbols.',
+      retryPlayback: 'Not quite. Listen again.',
+      input: 'Your turn. Choose them in order.',
+    },
+    replay: 'Hear it again',
+    progress: '{{completedCount}} of {{totalCount}}',
     symbols: {
       crown: 'Crown',
       sword: 'Sword',
