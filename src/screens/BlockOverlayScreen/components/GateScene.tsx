@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {EquippedKnight} from '../../../entities/KeepItem/ui';
-import {spacing, useLayout} from '../../../shared/ui';
+import {radii, spacing, useLayout} from '../../../shared/ui';
 import {
   GateBackdrop,
   Knight,
@@ -17,21 +17,23 @@ import {KnightEntrance} from './KnightEntrance';
 const MAX_KNIGHT_SIZE = 320;
 const MIN_KNIGHT_SIZE = 96;
 const MAX_WIDTH_RATIO = 0.82;
-const CROPPED_WIDTH_RATIO = 0.72;
+const CROPPED_WIDTH_RATIO = 0.68;
+/** From the top of the knight to his shoulders, as a fraction of his size. */
+const HEAD_RATIO = 0.56;
 const FLOOR_HEIGHT = 40;
 
 interface GateSceneProps {
   pose: KnightPose;
   /** From the status bar to the knight, in dp. */
   topClearance?: number;
-  /** When the height is short, the knight keeps his size and the bottom edge crops him. */
+  /** A panel overlaps the bottom edge. In a short scene it crops the knight, who shrinks only to keep his head in view. */
   isCropped?: boolean;
 }
 
 /** The knight at the gate. Fills its parent, and leaves the knight out when he would be too small. */
 export function GateScene({
   pose,
-  topClearance = spacing.sm,
+  topClearance = spacing.xl,
   isCropped = false,
 }: GateSceneProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -40,15 +42,14 @@ export function GateScene({
 
   const minTop = insets.top + topClearance;
   const floorY = height - (isWide ? spacing.xl : FLOOR_HEIGHT);
-  const fittingSize = (floorY - minTop) / KNIGHT_FEET_RATIO;
-  const size = Math.min(
-    MAX_KNIGHT_SIZE,
-    isCropped
-      ? width * CROPPED_WIDTH_RATIO
-      : Math.min(width * MAX_WIDTH_RATIO, fittingSize),
-  );
+  const fittingSize = isCropped
+    ? Math.min(
+        width * CROPPED_WIDTH_RATIO,
+        (height - radii.panel - minTop) / HEAD_RATIO,
+      )
+    : Math.min(width * MAX_WIDTH_RATIO, (floorY - minTop) / KNIGHT_FEET_RATIO);
+  const size = Math.min(MAX_KNIGHT_SIZE, fittingSize);
   const top = Math.max(minTop, floorY - size * KNIGHT_FEET_RATIO);
-  const hasKnight = Math.min(size, height - minTop) >= MIN_KNIGHT_SIZE;
 
   return (
     <View onLayout={onLayout} style={styles.scene}>
@@ -60,7 +61,7 @@ export function GateScene({
           hasRightFade={isWide}
         />
       </Animated.View>
-      {hasKnight && (
+      {size >= MIN_KNIGHT_SIZE && (
         <KnightEntrance style={[styles.knight, {top}]}>
           {pose === 'guard' ? (
             <EquippedKnight size={size} />
