@@ -228,6 +228,14 @@ describe('quests solved', () => {
 
     expect(screen.getByText('None in these 7 days')).toBeOnTheScreen();
   });
+
+  it('draws no salute when there are none', async () => {
+    await renderHistory([12]);
+
+    expect(
+      screen.queryByTestId('knight-salute', {includeHiddenElements: true}),
+    ).toBeNull();
+  });
 });
 
 describe('closing', () => {

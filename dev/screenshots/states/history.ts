@@ -68,6 +68,20 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'scrolled-to-end',
+    isMain: true,
+    isTransient: true,
+    setup: {watchedApps: {[CLIPS]: {dailyCapMin: 30}}},
+    async arrange(preview) {
+      await simulateDailyUse(preview, CLIPS, [25, 12]);
+      const history = await openHistory(preview);
+      await history.getByRole('radio', {name: '30 days'}).click();
+      await history
+        .getByText('Quests solved')
+        .evaluate(element => element.scrollIntoView());
+    },
+  },
+  {
     name: 'part-of-week',
     setup: {
       extraApps: [LONG_LABEL_APP],

@@ -40,7 +40,7 @@ export function RewardsScreen(): ReactElement {
     <>
       <IllustratedScreen
         scrollRef={scrollRef}
-        title={t('rewards.title')}
+        title={t('tabs.rewards')}
         headerHeight={Math.min(
           HEADER_HEIGHTS.rewards,
           width * HEADER_HEIGHT_PER_WIDTH,

@@ -7,9 +7,12 @@ import {Coin} from '../../../shared/ui/art';
 export function GoldPrice({gold}: {gold: number}): ReactElement {
   const {t} = useTranslation();
   return (
-    <View aria-label={t('rewards.gold', {gold})} style={styles.price}>
+    <View style={styles.price}>
       <Coin size={18} />
-      <Text variant="labelLarge" color="onRewardContainer">
+      <Text
+        variant="labelLarge"
+        color="onRewardContainer"
+        aria-label={t('rewards.gold', {gold})}>
         {gold}
       </Text>
     </View>

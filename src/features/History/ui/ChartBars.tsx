@@ -45,10 +45,8 @@ export const ChartBars = memo(({days, capMin}: ChartProps): ReactElement => {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <Svg width={width} height={PLOT_HEIGHT}>
         {days.map(({date, usedMs, isToday}, index) => {
-          if (usedMs === null) {
-            return null;
-          }
-          const height = getBarHeight(usedMs, scaleMs);
+          const height = getBarHeight(usedMs ?? 0, scaleMs);
+          const color = isToday ? colors.reward : colors.primary;
           return (
             <Rect
               key={date}
@@ -57,7 +55,7 @@ export const ChartBars = memo(({days, capMin}: ChartProps): ReactElement => {
               width={barWidth}
               height={height}
               rx={Math.min(MAX_BAR_RADIUS, barWidth / 2, height / 2)}
-              fill={isToday ? colors.reward : colors.primary}
+              fill={usedMs === null ? colors.outlineVariant : color}
             />
           );
         })}

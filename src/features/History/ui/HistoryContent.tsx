@@ -17,7 +17,7 @@ export function HistoryContent({
   watchedApps: readonly WatchedApp[];
 }): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
+  const {isWide} = useLayout();
   const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
   const [selectedAppId, setSelectedAppId] = useState<string | null>(null);
   const hasSeveralApps = watchedApps.length > 1;
@@ -34,7 +34,7 @@ export function HistoryContent({
 
   return (
     <>
-      <View style={isLandscape ? styles.controlRow : styles.controlColumn}>
+      <View style={isWide ? styles.controlRow : styles.controlColumn}>
         <SegmentedControl
           label={t('history.period')}
           options={DAY_COUNTS.map(value => ({
@@ -43,7 +43,7 @@ export function HistoryContent({
           }))}
           value={dayCount}
           onChange={setDayCount}
-          style={isLandscape && styles.periodInRow}
+          style={isWide && styles.periodInRow}
         />
         {hasSeveralApps && (
           <AppFilter

@@ -50,14 +50,14 @@ export function UsageCard({
   appLabel,
 }: UsageCardProps): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
+  const {isWide} = useLayout();
   const {days, todayUsedMs, averageMs, comparison} = usage;
   const figure = averageMs === null ? 'todayOnly' : 'average';
   const Chart = days.length > DAYS_PER_WEEK ? MonthChart : WeekChart;
 
   return (
-    <Card style={[styles.card, isLandscape && styles.landscapeCard]}>
-      <View style={isLandscape && styles.landscapeSummary}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
+      <View style={isWide && styles.wideSummary}>
         <View style={styles.summary}>
           <Text color="onSurfaceVariant">
             {appLabel === undefined
@@ -74,13 +74,13 @@ export function UsageCard({
             />
           )}
         </View>
-        {isLandscape && <AverageNotes usage={usage} />}
+        {isWide && <AverageNotes usage={usage} />}
       </View>
-      <View style={[styles.chart, isLandscape && styles.landscapeChart]}>
+      <View style={[styles.chart, isWide && styles.wideChart]}>
         <ChartLegend capMin={capMin} isCombined={appLabel === undefined} />
         <Chart days={days} capMin={capMin} />
       </View>
-      {!isLandscape && <AverageNotes usage={usage} />}
+      {!isWide && <AverageNotes usage={usage} />}
     </Card>
   );
 }
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   card: {gap: spacing.md},
   summary: {alignItems: 'flex-start', gap: 2},
   chart: {gap: spacing.sm},
-  landscapeCard: {flexDirection: 'row', gap: spacing.xl},
-  landscapeSummary: {flex: 2, gap: spacing.md},
-  landscapeChart: {flex: 3},
+  wideCard: {flexDirection: 'row', gap: spacing.xl},
+  wideSummary: {flex: 2, gap: spacing.md},
+  wideChart: {flex: 3},
 });

@@ -3,7 +3,7 @@ import type {HistoryDay} from '../model';
 
 /** In dp. */
 export const PLOT_HEIGHT = 200;
-/** A watched day with no use has a stub, which tells it from a blank day. */
+/** A day with no use or no data keeps a stub, so that the axis has no gaps. */
 const MIN_BAR_HEIGHT = 3;
 /** Keeps the stroke of a cap line at the maximum inside the plot. */
 const TOP_PADDING = 2;

@@ -33,8 +33,8 @@ function FallingBalanceChip({spentGold}: {spentGold: number}): ReactElement {
 }
 
 function useArtSize(): number {
-  const {width, height, isLandscape, isLargeText} = useLayout();
-  if (isLandscape) {
+  const {width, height, isWide, isLargeText} = useLayout();
+  if (isWide) {
     return Math.min(height * 0.85, width * 0.4, MAX_CONTENT_WIDTH);
   }
   const maxHeight = height * (isLargeText ? 0.32 : 0.41);
@@ -46,7 +46,7 @@ export function PurchaseCelebration({
   onClose,
 }: PurchaseCelebrationProps): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
+  const {isWide} = useLayout();
   const insets = useSafeAreaInsets();
   const artSize = useArtSize();
   const safePadding = {
@@ -67,14 +67,13 @@ export function PurchaseCelebration({
         <Animated.View
           entering={FadeIn.duration(motion.durationMs.medium)}
           exiting={FadeOut.duration(motion.durationMs.medium)}
-          style={[styles.screen, isLandscape && styles.landscape, safePadding]}>
-          {!isLandscape && balance}
+          style={[styles.screen, isWide && styles.wide, safePadding]}>
+          {!isWide && balance}
           <View style={styles.art}>
             <CelebrationArt item={item} size={artSize} />
           </View>
-          <View
-            style={[styles.details, isLandscape && styles.landscapeDetails]}>
-            {isLandscape && balance}
+          <View style={[styles.details, isWide && styles.wideDetails]}>
+            {isWide && balance}
             <ScrollView contentContainerStyle={styles.text}>
               <CelebrationText item={item} />
             </ScrollView>
@@ -94,7 +93,7 @@ export function PurchaseCelebration({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: darkColors.background},
-  landscape: {flexDirection: 'row'},
+  wide: {flexDirection: 'row'},
   // Above the rays, which are drawn after it.
   balance: {alignSelf: 'flex-end', zIndex: 1},
   art: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
@@ -104,6 +103,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
   },
-  landscapeDetails: {alignSelf: 'stretch', width: '50%'},
+  wideDetails: {alignSelf: 'stretch', width: '50%'},
   text: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl},
 });

@@ -8,8 +8,8 @@ import type {SectionProps} from '../types';
 import {ItemCost} from './ItemCost';
 
 export function MenagerieSection({onBuy}: SectionProps): ReactElement {
-  const {isLargeText, isLandscape} = useLayout();
-  const hasTwoColumns = isLandscape || !isLargeText;
+  const {isLargeText, isWide} = useLayout();
+  const hasTwoColumns = isWide || !isLargeText;
 
   return (
     <View style={[styles.list, hasTwoColumns && styles.twoColumns]}>

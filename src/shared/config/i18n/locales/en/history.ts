@@ -38,8 +38,9 @@ export const history = {
   },
   quests: {
     title: 'Quests solved',
-    label: 'Quests solved: {{total}}. {{details}}',
+    label: 'Quests solved: {{totalCount}}. {{details}}',
     none: 'None in these {{dayCount}} days',
+    noneHint: 'The knight offers one when you reach a limit.',
     separator: ', ',
     // A no-break space keeps each count on the line of its type.
     riddle_one: '{{count}}\u00A0riddle',

@@ -1,5 +1,4 @@
 export const rewards = {
-  title: 'Keep',
   gold: '{{gold}} gold',
   balance: 'Balance: {{gold}} gold',
   todayChip: {
