@@ -33,7 +33,6 @@ export function TabNavigator(): ReactElement {
   return (
     <NavigationContainer>
       <Tab.Navigator
-        detachInactiveScreens={false}
         screenLayout={renderScreenLayout}
         screenOptions={{headerShown: false}}
         tabBar={renderTabBar}>
