@@ -35,7 +35,7 @@ export function LicensesModal({
   const {t} = useTranslation();
   const styles = useStyles();
   const [openNotice, setOpenNotice] = useState<LicenseNotice | null>(null);
-  const title = t('settings.about.title');
+  const title = t('settings.about.modalTitle');
 
   return (
     <FullScreenModal

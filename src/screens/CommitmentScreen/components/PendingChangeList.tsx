@@ -16,11 +16,13 @@ import {
 import {Knight} from '../../../shared/ui/art';
 import {PendingChangeCard} from './PendingChangeCard';
 
+/** In a lower window the knight would push the empty state's text out of view. */
+const MIN_HEIGHT_FOR_KNIGHT = 720;
 const cardTransition = LinearTransition.duration(motion.durationMs.long);
 
 export function PendingChangeList(): ReactElement {
   const {t} = useTranslation();
-  const {height} = useLayout();
+  const {height, isLargeText} = useLayout();
   const changes = useAppSelector(selectChangesBySoonest);
   const delayHours = useAppSelector(
     state => state.settings.commitmentDelayHours,
@@ -28,14 +30,17 @@ export function PendingChangeList(): ReactElement {
   const cancelChange = useCancelChange();
 
   if (changes.length === 0) {
+    const hasKnight = height >= MIN_HEIGHT_FOR_KNIGHT && !isLargeText;
     return (
       <EmptyState
-        illustration={<Knight pose="salute" size={Math.min(220, height / 4)} />}
+        illustration={
+          hasKnight && <Knight pose="salute" size={Math.min(220, height / 4)} />
+        }
         title={t('commitment.empty.title')}
         message={t('commitment.empty.message', {
           delay: formatCommitmentDelay(delayHours),
         })}
-        style={styles.empty}
+        style={hasKnight && styles.belowSelector}
       />
     );
   }
@@ -60,7 +65,7 @@ export function PendingChangeList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: {gap: spacing.sm, paddingVertical: 0},
+  belowSelector: {gap: spacing.sm, paddingVertical: 0},
   section: {gap: spacing.md, marginTop: spacing.lg},
   list: {gap: spacing.md},
 });

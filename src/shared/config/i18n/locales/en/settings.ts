@@ -39,6 +39,7 @@ export const settings = {
   },
   about: {
     title: 'Version and licences',
+    modalTitle: 'About',
     appName: 'Blocker Quests',
     version: 'Version {{version}}',
     fonts: 'Fonts',
