@@ -33,7 +33,13 @@ const SLICE_SCHEMAS = {
   unreadableKeys: unreadableKeysSchema,
   wallet: walletSchema,
   watchedApps: watchedAppsSchema,
-} satisfies {[Name in keyof EngineState]?: z.ZodType<EngineState[Name]>};
+} satisfies {
+  [Name in keyof EngineState]?: z.ZodType<
+    EngineState[Name],
+    z.ZodTypeDef,
+    unknown
+  >;
+};
 
 type StoredSliceName = keyof typeof SLICE_SCHEMAS;
 

@@ -63,16 +63,19 @@ interface EventBatch {
 }
 
 /** Android 9 and earlier record no start-up event. */
-function addStartupEvent(
+function addStartupEvents(
   {events, startAt}: EventBatch,
-  bootAt: ElapsedTime,
+  boots: readonly ElapsedTime[],
 ): ForegroundEvent[] {
-  return bootAt < startAt
-    ? events
-    : [
-        {type: 'startup', at: bootAt, packageName: '', className: ''},
-        ...events,
-      ];
+  const startups = boots
+    .filter(at => at >= startAt)
+    .map((at): ForegroundEvent => ({
+      type: 'startup',
+      at,
+      packageName: '',
+      className: '',
+    }));
+  return [...startups, ...events];
 }
 
 /** Turns Android's usage events into readings. It keeps nothing that the event history cannot rebuild. */
@@ -122,7 +125,9 @@ export class UsageReader {
     const finalUntilAt = Math.max(batch.startAt, batch.finalUntilAt);
     const {foreground, useIntervals, finalForeground} = replayEvents(
       cursor?.foreground ?? EMPTY_FOREGROUND,
-      normalizeEvents(addStartupEvent(batch, bootAt)),
+      normalizeEvents(
+        addStartupEvents(batch, [...state.checkpoint.unsettledBoots, bootAt]),
+      ),
       {start: batch.startAt, end: time.nowAt, finalUntilAt},
       homePackageName,
     );

@@ -168,6 +168,14 @@ describe('usage', () => {
     },
   );
 
+  it('excludes the time with the power off before two quick boots on Android 9', async () => {
+    const phone = await startPhone({}, {}, {apiLevel: 28});
+    await phone.device.openApp(VIDEO);
+    await phone.device.reboot({offDurationMs: 3_600_000});
+    await phone.device.reboot({offDurationMs: 30_000});
+    expect(phone.video.dailyUsedSec).toBe(0);
+  });
+
   it('ends when the screen turns off on Android 8', async () => {
     const phone = await startPhone({}, {}, {apiLevel: 26});
     await phone.openAppFor(30);

@@ -3,6 +3,7 @@ import type {ClockReading} from '../../../shared/device';
 import {createRecordSlice} from '../../../shared/lib/recordSlice';
 import {MINUTE_MS, type ElapsedTime} from '../../../shared/lib/time';
 
+const MAX_BOOT_COUNT = 50;
 const CLOCK_ROLLBACK_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** Ties Android's event history, which is in wall time, to the elapsed timeline. */
@@ -25,6 +26,8 @@ export const checkpointSchema = z.object({
   /** Usage and gold are accounted for up to here. */
   settledAt: z.number(),
   historyAnchor: historyAnchorSchema.nullable(),
+  /** The boots since `settledAt`, which Android 9 and earlier do not record. */
+  unsettledBoots: z.array(z.number()).default([]),
 });
 
 export type HistoryAnchor = z.infer<typeof historyAnchorSchema>;
@@ -43,6 +46,7 @@ export function createCheckpoint(
     bootCount,
     isAutomaticTime,
     settledAt: startAt,
+    unsettledBoots: [],
     historyAnchor: null,
   };
 }
@@ -56,6 +60,7 @@ export const checkpointSlice = createRecordSlice<Checkpoint, 'checkpoint'>(
     bootCount: 0,
     isAutomaticTime: false,
     settledAt: 0,
+    unsettledBoots: [],
     historyAnchor: null,
   },
 );
@@ -85,8 +90,15 @@ export function advanceCheckpoint(
   checkpoint: Checkpoint,
   reading: ClockReading,
 ): Checkpoint {
+  const nowAt = getElapsedTime(checkpoint, reading);
+  const boots = hasRebooted(checkpoint, reading)
+    ? [...checkpoint.unsettledBoots, nowAt - reading.monotonicMs]
+    : checkpoint.unsettledBoots;
   return {
-    ...createCheckpoint(reading, getElapsedTime(checkpoint, reading)),
+    ...createCheckpoint(reading, nowAt),
+    unsettledBoots: boots
+      .filter(at => at > checkpoint.settledAt)
+      .slice(-MAX_BOOT_COUNT),
     settledAt: checkpoint.settledAt,
     historyAnchor: checkpoint.historyAnchor,
   };
