@@ -13,6 +13,16 @@ import {renderApp} from '../support/renderApp';
 
 const MORNING_CURFEW = {start: '08:00', end: '10:00', days: EVERY_DAY};
 
+it.each([
+  [{sittingLimitMin: 1}, 'Solve it and choose how long the lock lasts'],
+  [{dailyCapMin: 1}, 'You choose a lock; the cap still holds'],
+  [{curfews: [MORNING_CURFEW]}, 'You choose a lock; the curfew still holds'],
+])('under %j, captions the quest "%s"', async (rule, expectedCaption) => {
+  await renderBlock(rule);
+
+  expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+});
+
 describe('the reason', () => {
   it('names the daily cap with its figure', async () => {
     await renderBlock({dailyCapMin: 1});

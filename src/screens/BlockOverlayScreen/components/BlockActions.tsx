@@ -12,9 +12,13 @@ import type {BlockDescription} from '../lib/blockDescription';
 import {HomeButton} from './HomeButton';
 
 export function BlockActions({
+  acceptCaption,
   canExtend,
   leavingOutcome,
-}: Pick<BlockDescription, 'canExtend' | 'leavingOutcome'>): ReactElement {
+}: Pick<
+  BlockDescription,
+  'acceptCaption' | 'canExtend' | 'leavingOutcome'
+>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {isLargeText, isNarrow} = useLayout();
@@ -27,7 +31,7 @@ export function BlockActions({
       <Button
         variant="reward"
         label={t('overlay.actions.accept')}
-        caption={t('overlay.actions.acceptCaption')}
+        caption={acceptCaption}
         onPress={() => dispatch(acceptQuest())}
       />
       <View style={[styles.actions, !isLargeText && styles.row]}>

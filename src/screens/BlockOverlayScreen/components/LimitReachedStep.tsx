@@ -30,6 +30,7 @@ export function LimitReachedStep({
     note,
     chipDetail,
     isCurfew,
+    acceptCaption,
     canExtend,
     leavingOutcome,
   } = description;
@@ -65,7 +66,11 @@ export function LimitReachedStep({
         />
         <MessageLine markup={note} />
       </Message>
-      <BlockActions canExtend={canExtend} leavingOutcome={leavingOutcome} />
+      <BlockActions
+        acceptCaption={acceptCaption}
+        canExtend={canExtend}
+        leavingOutcome={leavingOutcome}
+      />
     </SceneLayout>
   );
 }

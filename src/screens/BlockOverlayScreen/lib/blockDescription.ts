@@ -1,12 +1,14 @@
 import {
   getActiveReasons,
   getLeavingOutcome,
+  getOutlastingReason,
   MIN_SEEN_MS,
   selectCanExtend,
   type BlockState,
   type LeavingOutcome,
 } from '../../../entities/Block';
 import {getUsedMs} from '../../../entities/DailyUsage';
+import {MIN_LOCK_DURATION_MS} from '../../../entities/Lock';
 import {getCurfewPhase, selectRule} from '../../../entities/Rule';
 import {formatCurfewHours, formatLimit} from '../../../entities/Rule/ui';
 import type {Sitting} from '../../../entities/Sitting';
@@ -30,6 +32,7 @@ interface ReasonText {
 /** Holds only primitives, so that `shallowEqual` compares it. */
 export interface BlockDescription extends ReasonText {
   isCurfew: boolean;
+  acceptCaption: string;
   canExtend: boolean;
   leavingOutcome: LeavingOutcome;
 }
@@ -138,6 +141,23 @@ function describeLimit(
   };
 }
 
+/** Must not suggest that a quest frees an app whose curfew or daily cap outlasts the shortest lock. */
+function getAcceptCaption(state: BlockState, appId: string): string {
+  const outlasting = getOutlastingReason(
+    state,
+    appId,
+    state.time.localTime + MIN_LOCK_DURATION_MS,
+  );
+  if (!outlasting) {
+    return i18n.t('overlay.actions.acceptCaption');
+  }
+  return i18n.t(
+    outlasting.reason === 'curfew'
+      ? 'overlay.actions.acceptCaptionInCurfew'
+      : 'overlay.actions.acceptCaptionPastCap',
+  );
+}
+
 export function selectBlockDescription(
   state: BlockState,
   appId: string,
@@ -152,6 +172,7 @@ export function selectBlockDescription(
       ? describeCurfew(state, appId)
       : describeLimit(state, sitting, block.reason)),
     isCurfew: block.reason === 'curfew',
+    acceptCaption: getAcceptCaption(state, appId),
     canExtend: selectCanExtend(state, appId),
     // Whoever reads the line has seen the block, so it states the outcome of a seen block from the start.
     leavingOutcome: getLeavingOutcome({

@@ -28,6 +28,8 @@ export const overlay = {
   actions: {
     accept: 'Accept the quest',
     acceptCaption: 'Solve it and choose how long the lock lasts',
+    acceptCaptionInCurfew: 'You choose a lock; the curfew still holds',
+    acceptCaptionPastCap: 'You choose a lock; the cap still holds',
     extend: 'Five more minutes',
     extendCaption: 'Once, then it locks',
     refuse: 'Refuse',
