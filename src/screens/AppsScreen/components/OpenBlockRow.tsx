@@ -1,21 +1,31 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {getLeavingOutcome} from '../../../entities/Block';
 import type {WatchedApp} from '../../../entities/WatchedApp';
 import {openBlock, selectCanOpenBlock} from '../../../features/Quest';
 import {useAppDispatch, useAppSelector} from '../../../shared/hooks';
 import {createStyleHook, InlineButton, Text} from '../../../shared/ui';
+
+/** A curfew block that was left with no lock to follow offers nothing, so asking for an answer would nag. */
+function selectNeedsAnswer(state: RootState, appId: string): boolean {
+  const sitting = state.sittings[appId];
+  if (!sitting?.block || !selectCanOpenBlock(state, appId)) {
+    return false;
+  }
+  return (
+    sitting.block.reason !== 'curfew' || getLeavingOutcome(sitting) !== 'noLock'
+  );
+}
 
 /** Some phones refuse to start the overlay activity from the background, so a block also opens from here. */
 export function OpenBlockRow({app}: {app: WatchedApp}): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const canOpenBlock = useAppSelector(state =>
-    selectCanOpenBlock(state, app.id),
-  );
+  const needsAnswer = useAppSelector(state => selectNeedsAnswer(state, app.id));
 
-  if (!canOpenBlock) {
+  if (!needsAnswer) {
     return null;
   }
   return (
