@@ -6,23 +6,19 @@ import {watchApps} from '../../src/features/AppSelection/model';
 import {selectShownBlock} from '../../src/features/Quest/model';
 import {saveRule} from '../../src/features/RuleEditing/model';
 import type {SimulatedDevice} from '../device';
+import {addGold} from './addGold';
+import {installApplication} from './installApplication';
 
 /** The real app installed on a simulated device, with shortcuts that go through the engine. */
 export class PhoneHarness {
-  private latestApp: App | null = null;
+  private readonly getLatestApp: () => App;
 
   constructor(readonly device: SimulatedDevice) {
-    device.installApplication(services => {
-      this.latestApp = createApp(services);
-    });
+    this.getLatestApp = installApplication(device, createApp);
   }
 
-  /** The app of the latest process. */
   get app(): App {
-    if (!this.latestApp) {
-      throw new Error('No process has started on the device');
-    }
-    return this.latestApp;
+    return this.getLatestApp();
   }
 
   /** Resolves once the thunk and the engine runs that follow it have finished. */
@@ -44,12 +40,7 @@ export class PhoneHarness {
   }
 
   async grantGold(gold: number): Promise<void> {
-    await this.dispatch((_dispatch, _getState, engine) =>
-      engine.runEdit(state => ({
-        ...state,
-        wallet: {...state.wallet, gold: state.wallet.gold + gold},
-      })),
-    );
+    await this.dispatch(addGold(gold));
   }
 
   /** Opens the app and leaves it in front for `durationMs`. */

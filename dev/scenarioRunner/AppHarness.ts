@@ -1,35 +1,35 @@
 import {createCore, type Core} from '../../src/app/createCore';
 import type {EngineThunk} from '../../src/engine';
 import {completeOnboarding} from '../../src/features/Preferences/model';
-import {SimulatedDevice} from '../device';
-
-type DeviceOptions = ConstructorParameters<typeof SimulatedDevice>[0];
+import {SimulatedDevice, type SimulatedDeviceOptions} from '../device';
+import {addGold} from '../harness/addGold';
+import {installApplication} from '../harness/installApplication';
 
 /** The real store and engine on a simulated phone, with no React tree. */
 export class AppHarness {
   readonly device: SimulatedDevice;
   saveErrorCount = 0;
 
-  private latestCore: Core | null = null;
+  private readonly getLatestCore: () => Core;
 
   /** `onProcessStart` gets each new core before it has loaded its state. */
-  constructor(options: DeviceOptions, onProcessStart?: (core: Core) => void) {
+  constructor(
+    options: SimulatedDeviceOptions,
+    onProcessStart?: (core: Core) => void,
+  ) {
     this.device = new SimulatedDevice(options);
-    this.device.installApplication(services => {
-      this.latestCore = createCore(services);
-      this.latestCore.engine.events.on('saveFailed', () => {
+    this.getLatestCore = installApplication(this.device, services => {
+      const core = createCore(services);
+      core.engine.events.on('saveFailed', () => {
         this.saveErrorCount += 1;
       });
-      onProcessStart?.(this.latestCore);
+      onProcessStart?.(core);
+      return core;
     });
   }
 
-  /** The core of the running process, or of the last one while it is dead. */
   get core(): Core {
-    if (!this.latestCore) {
-      throw new Error('The process has not started');
-    }
-    return this.latestCore;
+    return this.getLatestCore();
   }
 
   getState(): RootState {
@@ -41,9 +41,7 @@ export class AppHarness {
     await this.device.restartProcess();
     await this.dispatchThunk(completeOnboarding());
     if (gold > 0) {
-      await this.dispatchThunk((_dispatch, _getState, engine) =>
-        engine.runEdit(state => ({...state, wallet: {...state.wallet, gold}})),
-      );
+      await this.dispatchThunk(addGold(gold));
     }
   }
 
