@@ -1,15 +1,7 @@
-import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {loadConfig, runServer} from 'metro';
-import {serveStaticFile} from './staticFiles';
+import {startServer} from './startServer';
 
-const HOST = '127.0.0.1';
-
-/**
- * Runs Metro through its own API. `react-native start` would also download React Native DevTools
- * and check the registry for updates.
- */
-async function startServer(): Promise<void> {
+async function runCommand(): Promise<void> {
   const {values} = parseArgs({
     options: {
       port: {type: 'string', default: '8193'},
@@ -17,19 +9,16 @@ async function startServer(): Promise<void> {
       'reset-cache': {type: 'boolean'},
     },
   });
-  const config = await loadConfig({
-    ...values,
-    config: path.join(__dirname, '../metro.config.js'),
-  });
-  await runServer(config, {
-    host: HOST,
-    unstable_extraMiddleware: [serveStaticFile],
-    waitForBundler: true,
-  });
-  console.log(`Blocker Quests preview: http://${HOST}:${config.server.port}/`);
+  console.log(`Blocker Quests preview: ${await startServer(values)}`);
 }
 
-startServer().catch((error: Error) => {
-  console.error(`Could not start the preview: ${error.message}`);
+function describeError(error: NodeJS.ErrnoException & {port?: number}): string {
+  return error.code === 'EADDRINUSE'
+    ? `port ${error.port} is in use. Stop the process that listens on it, or choose another with "npm run dev -- --port N".`
+    : error.message;
+}
+
+runCommand().catch(error => {
+  console.error(`Could not start the preview: ${describeError(error)}`);
   process.exit(1);
 });
