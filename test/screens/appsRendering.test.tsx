@@ -11,7 +11,6 @@ import {MINUTE_MS, SECOND_MS} from '../../src/shared/lib/time';
 import {PhoneDisplayProvider} from '../../src/shared/ui/display';
 import {createWatchedAppsSetup} from '../support/createApps';
 import {renderApp, type TestPhone} from '../support/renderApp';
-import {setFontScale} from '../support/setFontScale';
 
 const FIRST_APP = 'com.example.app1';
 
@@ -57,8 +56,6 @@ async function findRenderedElements(
     element => !previousProps.has(element.props),
   );
 }
-
-beforeAll(() => setFontScale(1));
 
 describe('an engine run', () => {
   it.each([1, 50])(

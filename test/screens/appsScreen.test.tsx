@@ -6,7 +6,6 @@ import {saveRule, unwatchApp} from '../../src/features/RuleEditing';
 import {HOUR_MS, MINUTE_MS} from '../../src/shared/lib/time';
 import {createWatchedAppsSetup} from '../support/createApps';
 import {renderApp, type TestPhone} from '../support/renderApp';
-import {setFontScale} from '../support/setFontScale';
 
 const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
@@ -40,7 +39,6 @@ async function emitAppActive(phone: TestPhone) {
   });
 }
 
-beforeAll(() => setFontScale(1));
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 describe('the summary', () => {

@@ -1,6 +1,6 @@
 import {Dimensions} from 'react-native';
 
-/** Call before rendering. React Native's Jest preset reports a scale of 2, which leaves no room for a header's art. */
+/** Call before rendering. The scale lasts to the end of the test file. */
 export function setFontScale(fontScale: number) {
   Dimensions.set({window: {...Dimensions.get('window'), fontScale}});
 }
