@@ -10,6 +10,9 @@ import {StatusBarScrim, useScrimScroll} from './StatusBarScrim';
 import {useStyles} from './styles';
 import {useSidePadding} from './useSidePadding';
 
+/** In viewport heights. The default of 21 mounts dozens of unseen items as the tab opens. */
+const WINDOW_SIZE = 5;
+
 interface IllustratedListProps<Item> extends IllustratedHeaderProps {
   /** The panel's content above the items. */
   children?: ReactNode;
@@ -50,6 +53,7 @@ export function IllustratedList<Item>({
             </View>
           </>
         }
+        windowSize={WINDOW_SIZE}
         contentContainerStyle={styles.listContent}
         scrollEventThrottle={16}
         onScroll={handleScroll}
