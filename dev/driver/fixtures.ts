@@ -27,7 +27,7 @@ export const catalogueTest = baseTest.extend<
     async ({browser}, runTests, {project}) => {
       const context = await browser.newContext({
         baseURL: project.use.baseURL,
-        deviceScaleFactor: 2,
+        deviceScaleFactor: project.use.deviceScaleFactor,
         reducedMotion: 'reduce',
       });
       context.setDefaultTimeout(project.use.actionTimeout ?? 0);

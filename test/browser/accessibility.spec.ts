@@ -31,3 +31,18 @@ catalogueTest('the contrast check reports faint text', async ({preview}) => {
 
   expect(violations).toContainEqual(expect.stringContaining('>Keep<'));
 });
+
+catalogueTest(
+  'the structure check reports a tab with no tab list',
+  async ({preview}) => {
+    await preview.startPhone();
+    const tabList = preview.app.getByRole('tablist');
+    await tabList.evaluate(element => element.removeAttribute('role'));
+
+    const violations = await findStructureViolations(preview.page);
+
+    expect(violations).toContainEqual(
+      expect.stringContaining('aria-required-parent'),
+    );
+  },
+);

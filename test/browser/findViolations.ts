@@ -1,5 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import axe, {type RunOptions} from 'axe-core';
+
+declare global {
+  interface Window {
+    axe?: typeof axe;
+  }
+}
 
 const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTRAST_RULE = 'color-contrast';
@@ -11,16 +17,26 @@ const TRANSPARENT_VIEW_STYLE = `
   [data-paints='false'] {visibility: hidden}
   [data-paints='true'] {visibility: visible}`;
 
-function createAxe(page: Page): AxeBuilder {
-  // Legacy mode opens no second page, which only a page with frames needs.
-  return new AxeBuilder({page})
-    .include('.activity')
-    .options({resultTypes: ['violations']})
-    .setLegacyMode();
+/** Evaluating axe's source costs more than a check, so each page loads it once. */
+async function loadAxe(page: Page): Promise<void> {
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await page.addScriptTag({content: axe.source});
+  }
 }
 
-async function listViolations(axe: AxeBuilder): Promise<string[]> {
-  const {violations, incomplete} = await axe.analyze();
+async function listViolations(
+  page: Page,
+  options: RunOptions,
+): Promise<string[]> {
+  await loadAxe(page);
+  const {violations, incomplete} = await page.evaluate(async runOptions => {
+    const results = await window.axe!.run('.activity', {
+      ...runOptions,
+      resultTypes: ['violations'],
+    });
+    // The other results are large, and slow to serialise.
+    return {violations: results.violations, incomplete: results.incomplete};
+  }, options);
   const crashedRule = incomplete.find(result => result.error);
   if (crashedRule) {
     throw new Error(`axe could not run the rule ${crashedRule.id}`);
@@ -48,11 +64,13 @@ function markPaintingElements(): void {
 
 /** Checks roles, labels, states and target sizes. */
 export function findStructureViolations(page: Page): Promise<string[]> {
-  return listViolations(
-    createAxe(page)
-      .withTags(WCAG_AA_TAGS)
-      .disableRules([CONTRAST_RULE, BROWSER_ONLY_RULE]),
-  );
+  return listViolations(page, {
+    runOnly: {type: 'tag', values: WCAG_AA_TAGS},
+    rules: {
+      [CONTRAST_RULE]: {enabled: false},
+      [BROWSER_ONLY_RULE]: {enabled: false},
+    },
+  });
 }
 
 /**
@@ -62,9 +80,9 @@ export function findStructureViolations(page: Page): Promise<string[]> {
 export async function findContrastViolations(page: Page): Promise<string[]> {
   await page.evaluate(markPaintingElements);
   const styleTag = await page.addStyleTag({content: TRANSPARENT_VIEW_STYLE});
-  const violations = await listViolations(
-    createAxe(page).withRules(CONTRAST_RULE),
-  );
+  const violations = await listViolations(page, {
+    runOnly: {type: 'rule', values: [CONTRAST_RULE]},
+  });
   await styleTag.evaluate((element: Element) => element.remove());
   return violations;
 }

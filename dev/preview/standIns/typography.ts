@@ -26,7 +26,9 @@ function useFontScale(props: TypographyProps): number {
     : (parentScale ?? fontScale);
 }
 
-function useTextInputProps<Props extends TypographyProps>(props: Props): Props {
+function useScaledFontProps<Props extends TypographyProps>(
+  props: Props,
+): Props {
   const scale = useFontScale(props);
   const isNested = useContext(ParentScaleContext) !== null;
   const {
@@ -46,7 +48,7 @@ function useTextInputProps<Props extends TypographyProps>(props: Props): Props {
 function useTextProps(props: TextProps): TextProps {
   const value = useFontScale(props);
   return {
-    ...useTextInputProps(props),
+    ...useScaledFontProps(props),
     children: createElement(ParentScaleContext, {value}, props.children),
   };
 }
@@ -54,5 +56,5 @@ function useTextProps(props: TextProps): TextProps {
 /** Applies Android's system font and font scale. The scale is linear, as on Android 13. */
 export function installTypography(): void {
   mapComponentProps(Text, useTextProps);
-  mapComponentProps(TextInput, useTextInputProps);
+  mapComponentProps(TextInput, useScaledFontProps);
 }
