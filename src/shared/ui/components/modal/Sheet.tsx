@@ -3,6 +3,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLayout} from '../../hooks';
 import {createStyleHook, spacing} from '../../theme';
 import {KeyboardSafeView} from '../KeyboardSafeView';
 import {SectionHeader} from '../SectionHeader';
@@ -14,6 +15,11 @@ import {SheetHandle} from './SheetHandle';
 import {slideOut} from './transitions';
 
 const TALL_SNAP_POINTS = ['100%'];
+/**
+ * In dp below `topInset`. After a resize the library ignores a target position of 0, so a sheet
+ * that grew to fill its container would stay where it was before the rotation.
+ */
+const MIN_POSITION = 1;
 
 interface SheetProps {
   title: string;
@@ -46,6 +52,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {height, isLargeText} = useLayout();
+  const topInset = insets.top + spacing.sm;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const isTall = size === 'tall';
@@ -87,10 +95,13 @@ export function Sheet({
               backgroundComponent={null}
               handleComponent={isDismissible ? SheetHandle : null}
               enableDynamicSizing={!isTall}
+              maxDynamicContentSize={height - topInset - MIN_POSITION}
               snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
               enablePanDownToClose={isDismissible}
               enableOverDrag={false}
-              topInset={insets.top + spacing.sm}
+              // Any other factor pads the sheet beyond the window's bottom edge.
+              overDragResistanceFactor={0}
+              topInset={topInset}
               onClose={onDismiss}
               style={styles.sheet}>
               <View style={styles.fill}>
@@ -121,7 +132,7 @@ export function Sheet({
                 )}
                 {footer && (
                   <ModalFooter
-                    hasDivider={isTall}
+                    hasDivider={isTall || isLargeText}
                     onHeightChange={setMeasuredFooterHeight}
                     style={!isTall && styles.overlaidFooter}>
                     {footer}
