@@ -83,9 +83,7 @@ describe('Quick start', () => {
 
     await choosePreset(phone, 'Bedtime');
 
-    expect(
-      screen.getByText('Bedtime limits for Chat and Video'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Bedtime for Chat and Video')).toBeOnTheScreen();
   });
 
   it('gives no warning for a curfew that starts later', async () => {

@@ -31,6 +31,25 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'long-labels',
+    isMain: true,
+    setup: {
+      extraApps: [
+        {
+          packageName: 'com.example.long0',
+          label: 'Видео: редактор коротких роликов, фотографий и прямых эфиров',
+        },
+        {packageName: 'com.example.long1', label: 'Видео 動画編集アプリ'},
+      ],
+      watchedApps: {'com.example.long0': {}},
+    },
+    async arrange(preview) {
+      await openPicker(preview);
+      await preview.app.getByRole('searchbox').fill('видео');
+      await preview.app.getByRole('checkbox', {name: '動画'}).click();
+    },
+  },
+  {
     name: 'loading',
     setup: {faults: {appListDelayMs: 60_000}},
     async arrange(preview) {

@@ -26,6 +26,11 @@ const LONG_LABEL_SETUP: PreviewSetup = {
   ),
 };
 
+const FIFTY_APPS = Array.from({length: 50}, (_, index) => ({
+  packageName: `com.example.app${index}`,
+  label: `Application ${index + 1}`,
+}));
+
 function openMainActivity(preview: PreviewDriver): Promise<void> {
   return preview.runInPage(({device}) => device.openMainActivity());
 }
@@ -121,6 +126,18 @@ export const states: ScreenState[] = [
       );
       await preview.app.getByText('Watching stops').waitFor();
     },
+  },
+  {
+    name: 'fifty-apps-scrolled',
+    isTransient: true,
+    setup: {
+      extraApps: FIFTY_APPS,
+      watchedApps: Object.fromEntries(
+        FIFTY_APPS.map(app => [app.packageName, LIMITS]),
+      ),
+    },
+    arrange: ({app}) =>
+      app.getByText('Application 30').scrollIntoViewIfNeeded(),
   },
   {
     name: 'long-labels',

@@ -137,6 +137,14 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'four-curfews-notice',
+    setup: {watchedApps: {[CLIPS]: {curfews: FOUR_CURFEWS}}},
+    async arrange(preview) {
+      await openEditor(preview);
+      await preview.app.getByText('up to 4 curfews').waitFor();
+    },
+  },
+  {
     name: 'curfew-sheet',
     isMain: true,
     isTransient: true,

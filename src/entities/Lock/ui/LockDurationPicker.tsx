@@ -12,6 +12,7 @@ interface LockDurationPickerProps {
   value: LockDuration | null;
   onChange: (duration: LockDuration) => void;
   tone?: 'primary' | 'reward';
+  isDense?: boolean;
 }
 
 /** Each option shows both the length and the end of a lock that starts now. */

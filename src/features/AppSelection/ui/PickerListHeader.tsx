@@ -54,7 +54,12 @@ export function PickerListHeader({
 const styles = StyleSheet.create({
   header: {paddingHorizontal: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  orderRow: {flexWrap: 'wrap', justifyContent: 'space-between', minHeight: 40},
+  orderRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: 40,
+  },
   text: {flexShrink: 1},
   hidden: {opacity: 0},
 });

@@ -11,14 +11,14 @@ import {LockNowFooter} from './LockNowFooter';
 
 export function LockNowSheet({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useTranslation();
-  const {isLandscape} = useLayout();
+  const {isLandscape, isLargeText} = useLayout();
   const form = useLockNowForm(onClose);
   const hasAllPermissions = useAppSelector(selectHasAllPermissions);
 
   return (
     <Sheet
       title={t('lockNow.title')}
-      subtitle={isLandscape ? undefined : t('lockNow.subtitle')}
+      subtitle={isLandscape || isLargeText ? undefined : t('lockNow.subtitle')}
       onDismiss={onClose}
       footer={
         <LockNowFooter

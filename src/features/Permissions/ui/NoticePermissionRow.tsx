@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, ListRow, StatusChip} from '../../../shared/ui';
+import {InlineButton, ListRow, StatusChip} from '../../../shared/ui';
 import {useNoticePermission} from '../hooks/useNoticePermission';
 
 /** Renders nothing before Android 13, where notifications need no permission. */
@@ -26,10 +26,9 @@ export function NoticePermissionRow(): ReactElement | null {
             icon="check-circle"
           />
         ) : (
-          <Button
+          <InlineButton
             label={t('permissions.notice.allow')}
             variant="tonal"
-            size="compact"
             onPress={requestPermission}
           />
         )

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppSelector} from '../../../shared/hooks';
 import {
-  Button,
-  Icon,
-  Text,
   createStyleHook,
+  Icon,
+  InlineButton,
+  Text,
   useLayout,
 } from '../../../shared/ui';
 import {usePermissionSettings} from '../hooks/usePermissionSettings';
@@ -55,10 +55,9 @@ function MissingPermissionCard({
             </Text>
           </View>
         </View>
-        <Button
+        <InlineButton
           label={t('permissions.grant')}
           variant="danger"
-          size="compact"
           onPress={openSettings}
         />
       </View>

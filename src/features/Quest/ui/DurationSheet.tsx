@@ -80,6 +80,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
         <LockDurationPicker
           tone="reward"
           label={t('quest.duration.label')}
+          isDense={isWide}
           durations={QUEST_LOCK_DURATIONS}
           value={duration}
           onChange={selectDuration}

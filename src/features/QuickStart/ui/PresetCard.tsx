@@ -27,6 +27,10 @@ const APPEARANCES: Record<PresetId, {icon: IconName; tone: Tone}> = {
   detox: {icon: 'sprout', tone: 'success'},
 };
 
+/** Minimum widths of the four figures, which align them from card to card. */
+const ROW_COLUMN_WIDTHS = ['16%', '19%', '40%', '18%'] as const;
+const GRID_COLUMN_WIDTHS = ['62%', '38%', '62%', '38%'] as const;
+
 interface PresetCardProps {
   presetId: PresetId;
   isSelected: boolean;
@@ -42,6 +46,7 @@ export function PresetCard({
   const {is24HourFormat} = useTimeFormat();
   const {isNarrow, isLargeText, isWide} = useLayout();
   const isGrid = (isNarrow || isLargeText) && !isWide;
+  const columnWidths = isGrid ? GRID_COLUMN_WIDTHS : ROW_COLUMN_WIDTHS;
   const delayHours = useAppSelector(
     state => state.settings.commitmentDelayHours,
   );
@@ -76,11 +81,9 @@ export function PresetCard({
         </View>
         <RadioMark isChecked={isSelected} />
       </View>
-      <View style={[styles.figures, !isGrid && styles.spacedFigures]}>
+      <View style={styles.figures}>
         {figures.map(({name, value}, index) => (
-          <View
-            key={name}
-            style={isGrid && (index % 2 === 0 ? styles.wideCell : styles.cell)}>
+          <View key={name} style={{minWidth: columnWidths[index]}}>
             <Text variant="bodySmall" color="onSurfaceVariant">
               {t(`quickStart.figures.${name}`)}
             </Text>
@@ -102,7 +105,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-  spacedFigures: {columnGap: spacing.xs},
-  wideCell: {width: '62%'},
-  cell: {width: '38%'},
 });

@@ -4,7 +4,13 @@ import {View} from 'react-native';
 import {selectItemStatus, type KeepItem} from '../../../entities/KeepItem';
 import {getItemName} from '../../../entities/KeepItem/ui';
 import {useAppDispatch, useAppSelector, useDevice} from '../../../shared/hooks';
-import {Button, createStyleHook, Icon, Text} from '../../../shared/ui';
+import {
+  Button,
+  createStyleHook,
+  Icon,
+  InlineButton,
+  Text,
+} from '../../../shared/ui';
 import {equipItem} from '../model';
 
 interface ItemActionProps {
@@ -41,8 +47,7 @@ function EquipButton({item}: {item: KeepItem}): ReactElement {
   }
 
   return (
-    <Button
-      size="compact"
+    <InlineButton
       variant="tonal"
       label={t('rewards.actions.equip')}
       aria-label={t('rewards.actions.equipLabel', {item: getItemName(item)})}

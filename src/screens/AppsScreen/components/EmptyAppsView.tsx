@@ -11,7 +11,7 @@ import {
   Knight,
 } from '../../../shared/ui/art';
 
-/** In a shorter window, or under the permission banner, the tall header would push the button out of view. */
+/** With a shorter window, large text or the permission banner, the tall header would push the button out of view. */
 const MIN_HEIGHT_FOR_TALL_HEADER = 760;
 
 export function EmptyAppsView({
@@ -20,15 +20,19 @@ export function EmptyAppsView({
   onAddApps: () => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const {height, isLandscape} = useLayout();
+  const {height, isLandscape, isLargeText} = useLayout();
   const hasAllPermissions = useAppSelector(selectHasAllPermissions);
   const hasTallHeader =
-    hasAllPermissions && height >= MIN_HEIGHT_FOR_TALL_HEADER;
+    hasAllPermissions && !isLargeText && height >= MIN_HEIGHT_FOR_TALL_HEADER;
+
+  const shortHeaderHeight = isLargeText
+    ? HEADER_HEIGHTS.default
+    : HEADER_HEIGHTS.apps;
 
   return (
     <IllustratedScreen
       title={t('apps.title')}
-      headerHeight={hasTallHeader ? HEADER_HEIGHTS.empty : HEADER_HEIGHTS.apps}
+      headerHeight={hasTallHeader ? HEADER_HEIGHTS.empty : shortHeaderHeight}
       centerFigure={<Knight pose="rest" />}>
       <PermissionBanner />
       <EmptyState

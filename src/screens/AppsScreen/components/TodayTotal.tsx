@@ -7,6 +7,9 @@ import {useAppSelector} from '../../../shared/hooks';
 import {formatDuration} from '../../../shared/lib/time';
 import {spacing, Text, useAppTheme, useLayout} from '../../../shared/ui';
 
+/** A unit with the no-break space before it. */
+const UNIT_PATTERN = /([^\d ]+)/;
+
 function selectTodayTotalMs(state: RootState): number {
   return selectWatchedApps(state).reduce(
     (totalMs, app) =>
@@ -18,7 +21,7 @@ function selectTodayTotalMs(state: RootState): number {
 export function TodayTotal(): ReactElement {
   const {t} = useTranslation();
   const {typography} = useAppTheme();
-  const {isLandscape} = useLayout();
+  const {isLandscape, isLargeText} = useLayout();
   const variant = isLandscape ? 'displaySmall' : 'displayLarge';
   // Android applies a nested Text's line height to the whole line, which would clip the digits.
   const unitStyle = {lineHeight: typography[variant].lineHeight};
@@ -27,16 +30,21 @@ export function TodayTotal(): ReactElement {
   );
 
   return (
-    <View accessible style={isLandscape ? styles.row : styles.column}>
+    <View
+      accessible
+      style={[
+        isLandscape ? styles.row : styles.column,
+        isLargeText && styles.aboveHorizon,
+      ]}>
       <Text variant="labelLarge">{t('apps.todayTotal')}</Text>
       <Text variant={variant}>
-        {total.split(/(\d+)/).map((part, index) =>
-          /\d/.test(part) ? (
-            part
-          ) : (
+        {total.split(UNIT_PATTERN).map((part, index) =>
+          UNIT_PATTERN.test(part) ? (
             <Text key={index} variant="titleLarge" style={unitStyle}>
               {part}
             </Text>
+          ) : (
+            part
           ),
         )}
       </Text>
@@ -46,6 +54,8 @@ export function TodayTotal(): ReactElement {
 
 const styles = StyleSheet.create({
   column: {marginTop: spacing.sm},
+  // Large text would reach the bright band of the sunset, and lose contrast.
+  aboveHorizon: {marginBottom: spacing.xl},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

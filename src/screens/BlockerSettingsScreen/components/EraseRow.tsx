@@ -4,7 +4,7 @@ import {selectPendingChange} from '../../../entities/PendingChange';
 import {useTimeFormat} from '../../../entities/Time/ui';
 import {EraseDialog, useCancelChange} from '../../../features/Commitment';
 import {useAppSelector} from '../../../shared/hooks';
-import {Button, ListRow} from '../../../shared/ui';
+import {InlineButton, ListRow} from '../../../shared/ui';
 
 export function EraseRow(): ReactElement {
   const {t} = useTranslation();
@@ -30,10 +30,9 @@ export function EraseRow(): ReactElement {
             dateTime: formatDateTime(pendingErase.effectiveAt),
           })}
           trailing={
-            <Button
+            <InlineButton
               label={t('common.cancel')}
               variant="tonal"
-              size="compact"
               onPress={() => cancelChange(pendingErase.id)}
             />
           }

@@ -7,11 +7,11 @@ import {PendingChangeCountdown} from '../../../entities/PendingChange/ui';
 import {useTimeFormat} from '../../../entities/Time/ui';
 import {useAppSelector} from '../../../shared/hooks';
 import {
-  Button,
   Callout,
   Card,
-  Text,
   createStyleHook,
+  InlineButton,
+  Text,
   useLayout,
 } from '../../../shared/ui';
 import {describeChange} from '../lib/describeChange';
@@ -78,14 +78,13 @@ export const PendingChangeCard = memo(
               dateTime: formatDateTime(change.effectiveAt),
             })}
           </Text>
-          <Button
+          <InlineButton
             label={t('common.cancel')}
             aria-label={t('commitment.pending.cancelLabel', {
               subject,
               change: field ?? to,
             })}
             variant="text"
-            size="compact"
             onPress={() => onCancel(change.id)}
             style={styles.cancel}
           />

@@ -19,19 +19,22 @@ interface DurationPickerProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   tone?: 'primary' | 'reward';
+  /** Sizes each option by its text, to fit as many in a row as possible. */
+  isDense?: boolean;
 }
 
-/** Two columns, one with large text, and as many as fit in landscape. An odd last option spans the row. */
+/** Two columns, or one with large text. An odd last option spans the row. */
 export function DurationPicker<Value extends string | number>({
   label,
   options,
   value,
   onChange,
   tone = 'primary',
+  isDense = false,
 }: DurationPickerProps<Value>): ReactElement {
   const {colors} = useAppTheme();
   const styles = useStyles();
-  const {isLargeText, isWide} = useLayout();
+  const {isLargeText} = useLayout();
   const {accent, container} = tones[tone];
   const selectedStyle = {
     borderColor: colors[accent],
@@ -51,7 +54,7 @@ export function DurationPicker<Value extends string | number>({
             style={[
               styles.option,
               isLargeText && styles.fullWidth,
-              isWide && styles.contentWidth,
+              isDense && styles.contentWidth,
               isSelected && [styles.selected, selectedStyle],
             ]}>
             <Text variant={tone === 'reward' ? 'titleLarge' : 'titleMedium'}>

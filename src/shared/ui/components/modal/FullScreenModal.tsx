@@ -81,7 +81,9 @@ export function FullScreenModal({
                 },
               ]}>
               {footerNotice && (
-                <ScrollView contentContainerStyle={styles.stack}>
+                <ScrollView
+                  persistentScrollbar
+                  contentContainerStyle={styles.stack}>
                   {footerNotice}
                 </ScrollView>
               )}

@@ -19,6 +19,6 @@ export const quickStart = {
   noPreset: 'Choose a preset',
   usePreset: 'Use {{preset}}',
   setLimitsManually: 'Set limits myself',
-  summary: '{{preset}} limits for {{apps}}',
+  summary: '{{preset}} for {{apps}}',
   applied: '{{preset}} is set for {{apps}}',
 } as const;
