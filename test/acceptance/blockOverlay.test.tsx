@@ -1,12 +1,11 @@
 import {screen} from '@testing-library/react-native';
+import {EVERY_DAY, VIDEO} from '../support/constants';
 import {
-  EVERY_DAY,
-  pressButton,
   renderBlock,
   renderQuest,
   solveArithmetic,
-  VIDEO,
 } from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 it('check 2: 65 s of use under a 1-minute sitting limit shows the overlay with its reason', async () => {

@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {saveRule} from '../../src/features/RuleEditing/model';
 import {DAY_MS} from '../../src/shared/lib/time';
+import {VIDEO} from '../support/constants';
 import {renderApp} from '../support/renderApp';
-
-const VIDEO = 'com.example.video';
 
 it('check 9: "Cancel" removes a pending change and leaves the rule unchanged', async () => {
   const phone = await renderApp({watchedApps: {[VIDEO]: {dailyCapMin: 30}}});

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {
-  pressButton,
-  renderEditor,
-  typeDailyCap,
-  VIDEO,
-} from '../support/ruleEditor';
+import {VIDEO} from '../support/constants';
+import {pressButton} from '../support/pressButton';
+import {renderEditor, typeDailyCap} from '../support/ruleEditor';
 
 /** Saves the edit on Monday 11 January at 09:00, under a delay of 24 hours. */
 async function changeDailyCap(currentMin: number, editedMin: number) {

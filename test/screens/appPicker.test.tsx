@@ -2,10 +2,11 @@ import {screen, within} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {setCommitmentDelay} from '../../src/features/Commitment';
 import {DAY_MS, MINUTE_MS} from '../../src/shared/lib/time';
+import {VIDEO} from '../support/constants';
 import {createApps} from '../support/createApps';
+import {pressButton} from '../support/pressButton';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
 const APPS = [
   {packageName: CHAT, label: 'Chat'},
@@ -30,10 +31,6 @@ async function renderAppWithUsage(setup: PhoneSetup = {}) {
     },
   ]);
   return phone;
-}
-
-function pressButton(phone: TestPhone, name: string) {
-  return phone.press(screen.getByRole('button', {name}));
 }
 
 async function openPicker(setup: PhoneSetup = {}) {

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {VIDEO} from '../support/constants';
 import {renderApp, type TestPhone} from '../support/renderApp';
-
-const VIDEO = 'com.example.video';
 
 async function pressTexts(phone: TestPhone, texts: string[]) {
   for (const text of texts) {

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {EVERY_DAY, pressButton, renderBlock} from '../support/overlayActions';
+import {EVERY_DAY} from '../support/constants';
+import {renderBlock} from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 
 const PROMPT = 'The knight awaits your answer';
 

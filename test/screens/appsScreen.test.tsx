@@ -4,10 +4,10 @@ import {lockApps} from '../../src/features/LockNow';
 import {startExtension} from '../../src/features/Quest';
 import {saveRule, unwatchApp} from '../../src/features/RuleEditing';
 import {HOUR_MS, MINUTE_MS} from '../../src/shared/lib/time';
+import {VIDEO} from '../support/constants';
 import {createWatchedAppsSetup} from '../support/createApps';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
 const LIMITS = {sittingLimitMin: 10, dailyCapMin: 30};
 const CURFEW = {start: '08:00', end: '10:00', days: [0, 1, 2, 3, 4, 5, 6]};
@@ -292,7 +292,7 @@ describe('the list', () => {
     const phone = await renderApp({watchedApps: {[VIDEO]: LIMITS}});
     await phone.dispatch(unwatchApp(VIDEO));
 
-    await phone.advanceTime(24 * HOUR_MS);
+    await phone.returnAfterScreenOff(24 * HOUR_MS);
 
     expect(screen.getByText('No apps watched yet')).toBeOnTheScreen();
   });

@@ -3,12 +3,9 @@ import {createHarness} from '../../dev/harness';
 import {openBlock} from '../../src/features/Quest';
 import {buyItem} from '../../src/features/Rewards';
 import {PhoneDisplayProvider} from '../../src/shared/ui/display';
-import {
-  EVERY_DAY,
-  pressButton,
-  renderBlock,
-  VIDEO,
-} from '../support/overlayActions';
+import {EVERY_DAY, VIDEO} from '../support/constants';
+import {renderBlock} from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 
 const MORNING_CURFEW = {start: '08:00', end: '10:00', days: EVERY_DAY};

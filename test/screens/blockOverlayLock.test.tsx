@@ -3,13 +3,9 @@ import type {PhoneSetup} from '../../dev/harness';
 import type {RuleEdit} from '../../src/entities/Rule';
 import {lockApps} from '../../src/features/LockNow';
 import {answerQuest} from '../../src/features/Quest';
-import {
-  EVERY_DAY,
-  pressButton,
-  renderBlock,
-  renderQuest,
-  VIDEO,
-} from '../support/overlayActions';
+import {EVERY_DAY, VIDEO} from '../support/constants';
+import {renderBlock, renderQuest} from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
 /** The clock then reads 09:01:05. */

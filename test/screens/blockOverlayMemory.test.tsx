@@ -1,11 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {
-  pressButton,
-  renderQuest,
-  tapMemoryCell,
-  VIDEO,
-} from '../support/overlayActions';
+import {VIDEO} from '../support/constants';
+import {renderQuest, tapMemoryCell} from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 import type {TestPhone} from '../support/renderApp';
 
 const SYMBOL_NAMES = [

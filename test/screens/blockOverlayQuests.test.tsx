@@ -1,10 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {
-  enterDigits,
-  pressButton,
-  renderQuest,
-  VIDEO,
-} from '../support/overlayActions';
+import {VIDEO} from '../support/constants';
+import {enterDigits, renderQuest} from '../support/overlayActions';
+import {pressButton} from '../support/pressButton';
 import type {TestPhone} from '../support/renderApp';
 
 async function answerRiddle(phone: TestPhone, text: string) {

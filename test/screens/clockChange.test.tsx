@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {lockApps} from '../../src/features/LockNow/model';
 import {saveRule} from '../../src/features/RuleEditing/model';
+import {VIDEO} from '../support/constants';
 import {renderTab} from '../support/renderTab';
 
-const VIDEO = 'com.example.video';
 const watchedApps = {[VIDEO]: {dailyCapMin: 30}};
 
 describe.each([

@@ -5,11 +5,10 @@ import {
 } from '../../src/features/Commitment/model';
 import {saveRule, unwatchApp} from '../../src/features/RuleEditing/model';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/shared/lib/time';
+import {EVERY_DAY, VIDEO} from '../support/constants';
 import {renderTab} from '../support/renderTab';
 
-const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
 const watchedApps = {
   [VIDEO]: {dailyCapMin: 30},

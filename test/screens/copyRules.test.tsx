@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {VIDEO} from '../support/constants';
+import {pressButton} from '../support/pressButton';
 import type {TestPhone} from '../support/renderApp';
 import {
   getPendingChanges,
   getRule,
-  pressButton,
   renderEditor,
   renderEditorWithFiveCurfews,
   typeDailyCap,
-  VIDEO,
 } from '../support/ruleEditor';
 
 const CHAT = 'com.example.chat';

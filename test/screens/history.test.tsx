@@ -6,9 +6,9 @@ import {
   chooseLockDuration,
 } from '../../src/features/Quest/model';
 import {lightColors} from '../../src/shared/ui';
+import {VIDEO} from '../support/constants';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
 const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 1440;

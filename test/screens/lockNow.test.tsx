@@ -2,10 +2,11 @@ import {screen} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {lockApps} from '../../src/features/LockNow';
 import {MINUTE_MS, SECOND_MS} from '../../src/shared/lib/time';
+import {VIDEO} from '../support/constants';
 import {createWatchedAppsSetup} from '../support/createApps';
+import {pressButton} from '../support/pressButton';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const CHAT = 'com.example.chat';
 
 function renderAppAtTwoPm(setup: PhoneSetup = {}) {
@@ -14,10 +15,6 @@ function renderAppAtTwoPm(setup: PhoneSetup = {}) {
     watchedApps: {[VIDEO]: {sittingLimitMin: 10}, [CHAT]: {dailyCapMin: 60}},
     ...setup,
   });
-}
-
-function pressButton(phone: TestPhone, name: string | RegExp) {
-  return phone.press(screen.getByRole('button', {name}));
 }
 
 async function openSheet(setup: PhoneSetup = {}) {

@@ -1,12 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {saveRule} from '../../src/features/RuleEditing';
+import {VIDEO} from '../support/constants';
+import {pressButton} from '../support/pressButton';
 import {renderApp, type TestPhone} from '../support/renderApp';
-import {
-  getPendingChanges,
-  getRule,
-  pressButton,
-  VIDEO,
-} from '../support/ruleEditor';
+import {getPendingChanges, getRule} from '../support/ruleEditor';
 
 const CHAT = 'com.example.chat';
 

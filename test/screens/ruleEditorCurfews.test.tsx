@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {EVERY_DAY} from '../support/constants';
+import {pressButton} from '../support/pressButton';
 import type {TestPhone} from '../support/renderApp';
 import {
   createHourlyCurfews,
   getPendingChanges,
   getRule,
-  pressButton,
   renderEditor,
   renderEditorWithFiveCurfews,
 } from '../support/ruleEditor';
 
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const NIGHT = {start: '22:00', end: '06:00', days: EVERY_DAY};
 
 async function pickTime(phone: TestPhone, name: RegExp, time: string | null) {
@@ -131,7 +131,7 @@ describe('rule editor: curfews', () => {
     await pickTime(phone, /^Ends/, '15:00');
     await pressButton(phone, 'Done');
 
-    await phone.advanceTime(25 * 3_600_000);
+    await phone.returnAfterScreenOff(25 * 3_600_000);
 
     expect(screen.getByText('There are too many curfews')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();

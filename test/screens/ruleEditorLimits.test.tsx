@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {VIDEO} from '../support/constants';
+import {pressButton} from '../support/pressButton';
 import {renderApp} from '../support/renderApp';
 import {
   getPendingChanges,
   getRule,
   openVideoEditor,
-  pressButton,
   renderEditor,
   typeDailyCap,
-  VIDEO,
 } from '../support/ruleEditor';
 
 describe('rule editor: limits', () => {

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {saveRule, unwatchApp} from '../../src/features/RuleEditing';
+import {VIDEO} from '../support/constants';
+import {pressButton} from '../support/pressButton';
 import {
   getPendingChanges,
   getRule,
-  pressButton,
   renderEditor,
   typeDailyCap,
-  VIDEO,
 } from '../support/ruleEditor';
 
 const HOUR_MS = 3_600_000;
@@ -79,7 +79,7 @@ describe('rule editor: a field with a pending change', () => {
     const phone = await renderEditorWithPendingCap();
     await typeDailyCap(phone, '30');
 
-    await phone.advanceTime(24 * HOUR_MS);
+    await phone.returnAfterScreenOff(24 * HOUR_MS);
 
     expect(screen.getByLabelText('Daily cap in minutes')).toHaveDisplayValue(
       '60',
@@ -115,7 +115,7 @@ describe('rule editor: stop watching', () => {
     const phone = await renderEditor({});
     await phone.dispatch(unwatchApp(VIDEO));
 
-    await phone.advanceTime(25 * HOUR_MS);
+    await phone.returnAfterScreenOff(25 * HOUR_MS);
 
     expect(screen.getByText('No apps watched yet')).toBeOnTheScreen();
   });

@@ -1,10 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  getRule,
-  pressButton,
-  renderEditor,
-  typeDailyCap,
-} from '../support/ruleEditor';
+import {pressButton} from '../support/pressButton';
+import {getRule, renderEditor, typeDailyCap} from '../support/ruleEditor';
 
 /** The cap in force is 30, and the form holds 20. */
 async function renderEditedForm() {

@@ -2,9 +2,9 @@ import {render, screen, within} from '@testing-library/react-native';
 import {SimulatedDevice} from '../../dev/device';
 import {createApp} from '../../src/app';
 import {PhoneDisplayProvider} from '../../src/shared/ui/display';
+import {VIDEO} from '../support/constants';
 import {renderApp} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const watchedApps = {[VIDEO]: {sittingLimitMin: 1}};
 
 async function restartWithStoredItems(items: Record<string, string>) {

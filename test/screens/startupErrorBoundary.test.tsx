@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {VIDEO} from '../support/constants';
 import {renderApp, type TestPhone} from '../support/renderApp';
 
-const VIDEO = 'com.example.video';
 const watchedApps = {[VIDEO]: {sittingLimitMin: 1}};
 
 function throwError(): never {

@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {requestErase} from '../../src/features/Commitment/model';
 import {unwatchApp} from '../../src/features/RuleEditing/model';
+import {VIDEO} from '../support/constants';
 import {renderApp} from '../support/renderApp';
 import {renderTab} from '../support/renderTab';
-
-const VIDEO = 'com.example.video';
 
 it('offers four tabs', async () => {
   await renderApp();

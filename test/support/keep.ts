@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {PhoneSetup} from '../../dev/harness';
 import {buyItem} from '../../src/features/Rewards/model';
+import {VIDEO} from './constants';
 import {renderApp, type TestPhone} from './renderApp';
 
 interface KeepSetup extends PhoneSetup {
@@ -16,7 +17,7 @@ export async function renderKeep({
   ...setup
 }: KeepSetup = {}): Promise<TestPhone> {
   const phone = await renderApp({
-    watchedApps: {'com.example.video': {}},
+    watchedApps: {[VIDEO]: {}},
     ...setup,
   });
   for (const itemId of boughtItemIds) {

@@ -7,14 +7,9 @@ import {
 import type {PhoneSetup} from '../../dev/harness';
 import type {QuestType} from '../../src/entities/Quest';
 import type {RuleEdit} from '../../src/entities/Rule';
+import {VIDEO} from './constants';
+import {pressButton} from './pressButton';
 import {renderApp, type TestPhone} from './renderApp';
-
-export const VIDEO = 'com.example.video';
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-
-export function pressButton(phone: TestPhone, name: string | RegExp) {
-  return phone.press(screen.getByRole('button', {name}));
-}
 
 /** Uses Video for 65 s, which passes a limit of 1 minute or meets a curfew. */
 export async function renderBlock(rule: RuleEdit, setup: PhoneSetup = {}) {

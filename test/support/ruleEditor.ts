@@ -3,13 +3,9 @@ import type {PhoneSetup} from '../../dev/harness';
 import {selectPendingChanges} from '../../src/entities/PendingChange';
 import {selectRule, type RuleEdit} from '../../src/entities/Rule';
 import {saveRule} from '../../src/features/RuleEditing';
+import {VIDEO} from './constants';
+import {pressButton} from './pressButton';
 import {renderApp, type TestPhone} from './renderApp';
-
-export const VIDEO = 'com.example.video';
-
-export function pressButton(phone: TestPhone, name: string | RegExp) {
-  return phone.press(screen.getByRole('button', {name}));
-}
 
 export function openVideoEditor(phone: TestPhone) {
   return pressButton(phone, /^Video/);

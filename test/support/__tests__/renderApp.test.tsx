@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {VIDEO} from '../constants';
 import {renderApp} from '../renderApp';
-
-const VIDEO = 'com.example.video';
 
 describe('renderApp', () => {
   it('hides the main root while another app is in front', async () => {
