@@ -97,9 +97,17 @@ export class OverlayController {
     this.presence = isBlockOnScreen
       ? {appId, sinceAt: state.time.nowAt, isReadable: !needsCover}
       : null;
-    return appId === state.overlay.appId
-      ? nextState
-      : {...nextState, overlay: {...HIDDEN_OVERLAY, appId}};
+    const overlay =
+      appId === state.overlay.appId
+        ? state.overlay
+        : {...HIDDEN_OVERLAY, appId};
+    return {
+      ...nextState,
+      overlay:
+        overlay.isCovered === needsCover
+          ? overlay
+          : {...overlay, isCovered: needsCover},
+    };
   }
 
   /** When the overlay next needs a run. Infinity for never. */

@@ -42,7 +42,9 @@ export function planOverlay(
     shouldBlock(state, situation, packageName),
   );
   if (appId !== null && blockedAppIds.includes(appId)) {
-    return {appId, needsCover: isCoverUp || situation.isForegroundFresh};
+    // After a failed query anything may be under the window, even a call.
+    const keepsCover = isCoverUp && situation.lastQueryOutcome !== 'failed';
+    return {appId, needsCover: keepsCover || situation.isForegroundFresh};
   }
   if (blockedAppIds[0] !== undefined && situation.isForegroundFresh) {
     return {appId: blockedAppIds[0], needsCover: true};

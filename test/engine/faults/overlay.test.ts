@@ -78,6 +78,36 @@ describe('the overlay', () => {
     expect(phone.shownOverlay).toBe('window');
   });
 
+  it('stays in its pane while the other pane changes activity', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      opensOverlayInOnePane: true,
+    });
+    await phone.device.openSplitScreen([VIDEO, NOTES]);
+    await phone.advanceSeconds(10);
+    await phone.device.switchActivity(NOTES);
+    await phone.advanceSeconds(10);
+    expect(phone.device.measurements.showBlockOverlayTimesMs).toHaveLength(1);
+  });
+
+  it('uncovers a call screen while queries fail', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      refusesActivityStarts: true,
+    });
+    await phone.openAppFor(5);
+    phone.device.setFaults({failingQueryCount: 2});
+    await phone.device.openApp(PHONE_PACKAGE_NAME);
+    await phone.advanceSeconds(0.5);
+    expect(phone.shownOverlay).toBeNull();
+  });
+
+  it('is marked as covered until the late pause of the app is read', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, LATE_EVENTS);
+    await phone.openAppFor(4);
+    expect(phone.getState().overlay.isCovered).toBe(true);
+    await phone.advanceSeconds(3);
+    expect(phone.getState().overlay.isCovered).toBe(false);
+  });
+
   it('returns when the user comes back through Recents', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW, {hasLiveTile: true});
     await phone.openAppFor(5);

@@ -14,10 +14,16 @@ export interface BlockState extends SittingState, LockState {
 export interface Overlay {
   /** The app that the overlay is shown for, or null while it is hidden. */
   appId: string | null;
+  /** The native cover window is up, so the user cannot see the overlay's screen yet. */
+  isCovered: boolean;
   /** The quest that was just failed. The overlay shows its answer until the user leaves. */
   failedQuest: Quest | null;
 }
 
-export const HIDDEN_OVERLAY: Overlay = {appId: null, failedQuest: null};
+export const HIDDEN_OVERLAY: Overlay = {
+  appId: null,
+  isCovered: false,
+  failedQuest: null,
+};
 
 export const overlaySlice = createRecordSlice('overlay', HIDDEN_OVERLAY);

@@ -79,6 +79,13 @@ function isHomeResumed(
   );
 }
 
+/** While it is, the events of other apps come from the other pane of a split screen. */
+function isOverlayResumed({resumedActivities}: Foreground): boolean {
+  return resumedActivities.some(
+    ({className}) => className === OVERLAY_ACTIVITY_CLASS_NAME,
+  );
+}
+
 function applyResume(
   foreground: Foreground,
   event: ForegroundEvent,
@@ -125,7 +132,10 @@ function applyResume(
         isUnderHome: false,
       },
     ],
-    packagesBehindOverlay: isOverlay ? packagesBehindOverlay : [],
+    packagesBehindOverlay:
+      isOverlay || (!isHome && isOverlayResumed(foreground))
+        ? packagesBehindOverlay
+        : [],
   };
 }
 
@@ -162,13 +172,16 @@ function removeActivity(
   }
   // An app that closed earlier had left the split screen before the overlay came.
   const isSameSwitch = event.at - foreground.appClosedAt <= SAME_SWITCH_MS;
+  const earlierPackages =
+    isSameSwitch || isOverlayResumed(foreground)
+      ? foreground.packagesBehindOverlay
+      : [];
   return {
     ...foreground,
     resumedActivities,
-    packagesBehindOverlay: [
-      ...(isSameSwitch ? foreground.packagesBehindOverlay : []),
-      event.packageName,
-    ],
+    packagesBehindOverlay: earlierPackages.includes(event.packageName)
+      ? earlierPackages
+      : [...earlierPackages, event.packageName],
     appClosedAt: event.at,
   };
 }
