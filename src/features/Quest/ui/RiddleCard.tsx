@@ -37,5 +37,5 @@ const useStyles = createStyleHook(({colors, spacing, radii}) => ({
     borderRadius: radii.field,
     borderColor: colors.parchmentOutline,
   },
-  compactFrame: {padding: spacing.sm},
+  compactFrame: {paddingHorizontal: spacing.sm, paddingVertical: spacing.sm},
 }));

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,6 +12,9 @@ import {Backdrop} from './Backdrop';
 import {ModalLayer} from './ModalLayer';
 import {fadeIn, fadeOut} from './transitions';
 
+/** With less height, as above a keyboard in landscape, pinned buttons would hide a focused field. */
+const MIN_HEIGHT_FOR_PINNED_ACTIONS = 240;
+
 export interface DialogProps {
   title: string;
   message?: string;
@@ -19,7 +22,7 @@ export interface DialogProps {
   tone?: Tone;
   /** Called on a backdrop press and on Back. */
   onDismiss: () => void;
-  /** Buttons, pinned under the scrolling content. */
+  /** Buttons, pinned under the scrolling content where there is room. */
   actions: ReactNode;
   children?: ReactNode;
 }
@@ -36,13 +39,17 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isLandscape} = useLayout();
+  const {isLandscape, isLargeText} = useLayout();
+  const [hasPinnedActions, setHasPinnedActions] = useState(true);
 
   return (
     <ModalLayer label={title} onDismiss={onDismiss}>
       <Backdrop onPress={onDismiss} />
       <KeyboardSafeView>
         <View
+          onLayout={({nativeEvent: {layout}}) =>
+            setHasPinnedActions(layout.height >= MIN_HEIGHT_FOR_PINNED_ACTIONS)
+          }
           style={[
             styles.window,
             {marginTop: insets.top, marginBottom: insets.bottom},
@@ -53,8 +60,11 @@ export function Dialog({
             style={styles.dialog}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {icon && !isLandscape && (
+              contentContainerStyle={[
+                styles.content,
+                isLandscape && styles.landscapeContent,
+              ]}>
+              {icon && !isLandscape && !isLargeText && (
                 <IconTile icon={icon} tone={tone} size={48} isRound />
               )}
               <View style={styles.texts}>
@@ -66,8 +76,13 @@ export function Dialog({
                 )}
               </View>
               {children}
+              {!hasPinnedActions && (
+                <View style={styles.actions}>{actions}</View>
+              )}
             </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+            {hasPinnedActions && (
+              <View style={[styles.actions, styles.pinned]}>{actions}</View>
+            )}
           </Animated.View>
         </View>
       </KeyboardSafeView>
@@ -95,13 +110,13 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     backgroundColor: colors.surface,
   },
   content: {gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.sm},
+  landscapeContent: {gap: spacing.sm, paddingTop: spacing.lg},
   texts: {gap: spacing.sm},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    padding: spacing.xl,
-    paddingTop: spacing.md,
   },
+  pinned: {padding: spacing.xl, paddingTop: spacing.md},
 }));
