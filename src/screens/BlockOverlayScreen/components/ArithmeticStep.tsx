@@ -31,6 +31,7 @@ export function ArithmeticStep(
     operands: [first, second, third],
   } = props.quest;
   const isShort = height < MIN_REGULAR_HEIGHT;
+  const isCompact = isShort || isNarrow || isLargeText;
 
   return (
     <QuestLayout
@@ -39,13 +40,10 @@ export function ArithmeticStep(
       prompt={
         <View style={styles.prompt}>
           <Text
-            variant={
-              isShort || isNarrow || isLargeText
-                ? 'displaySmall'
-                : 'displayLarge'
-            }
+            variant={isCompact ? 'displaySmall' : 'displayLarge'}
             align="center"
-            maxFontSizeMultiplier={1.15}>
+            // Any larger, and the expression wraps on a 360 dp screen.
+            maxFontSizeMultiplier={isCompact ? 1.15 : 1}>
             {t('quest.arithmetic.expression', {first, operator, second, third})}
           </Text>
           <AnswerDisplay text={text} isWrong={isWrong} />

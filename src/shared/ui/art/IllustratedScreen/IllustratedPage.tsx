@@ -21,7 +21,7 @@ interface IllustratedPageProps {
   headerContent?: ReactNode;
   /** One of `HEADER_HEIGHTS`. */
   maxHeaderHeight?: number;
-  /** A line break in it is dropped in a wide window. */
+  /** A line break in it is dropped in a wide window and at large text. */
   title: string;
   message?: string;
   /** The main action, and under it a text button or a footnote. */
@@ -39,7 +39,7 @@ export function IllustratedPage({
   footer,
   children,
 }: IllustratedPageProps): ReactElement {
-  const {height, isWide, isNarrow} = useLayout();
+  const {height, isWide, isNarrow, isLargeText} = useLayout();
   const {fontScale} = useDisplay();
   const isCompact = isWide || isNarrow;
   const parts = {
@@ -59,7 +59,7 @@ export function IllustratedPage({
         <Text
           role="heading"
           variant={isCompact ? 'titleLarge' : 'headlineMedium'}>
-          {isWide ? title.replace('\n', ' ') : title}
+          {isWide || isLargeText ? title.replace('\n', ' ') : title}
         </Text>
         {message !== undefined && (
           <Text
