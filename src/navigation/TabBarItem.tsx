@@ -56,12 +56,10 @@ export function TabBarItem({
       style={[styles.item, isWide && styles.wideItem]}>
       <View style={[styles.iconFrame, isWide && styles.wideIconFrame]}>
         <Animated.View style={[styles.indicator, indicatorStyle]} />
-        <View>
-          <Icon
-            name={icon}
-            color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-          />
-        </View>
+        <Icon
+          name={icon}
+          color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+        />
         {hasBadge && (
           <View style={[styles.badge, isWide && styles.wideBadge]}>
             <Text

@@ -151,9 +151,14 @@ describe('leaving', () => {
     expect(screen.queryByRole('button', {name: 'Home'})).toBeNull();
   });
 
+  it('is described as adding no lock at the daily cap', async () => {
+    await renderBlock({dailyCapMin: 1});
+
+    expect(screen.getByText('Leaving adds no lock.')).toBeOnTheScreen();
+  });
+
   it('has a Home button where it leads to no lock', async () => {
     const phone = await renderBlock({dailyCapMin: 1});
-    expect(screen.getByText('Leaving adds no lock.')).toBeOnTheScreen();
 
     await pressButton(phone, 'Home');
 

@@ -41,7 +41,7 @@ describe('a riddle', () => {
     expect(screen.getByText('3 attempts left')).toBeOnTheScreen();
   });
 
-  it('clears a wrong answer after 900 ms and keeps the message', async () => {
+  it('clears a wrong answer after 900 ms', async () => {
     const phone = await renderQuest('riddle');
 
     await answerRiddle(phone, 'xyz');
@@ -49,6 +49,14 @@ describe('a riddle', () => {
     await phone.advanceTime(400);
 
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
+  it('keeps the message after a wrong answer has cleared', async () => {
+    const phone = await renderQuest('riddle');
+    await answerRiddle(phone, 'xyz');
+
+    await phone.advanceTime(1000);
+
     expect(screen.getByText('Not quite. Try again.')).toBeOnTheScreen();
   });
 

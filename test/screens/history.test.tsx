@@ -43,7 +43,10 @@ async function renderHistory(
   return phone;
 }
 
-function createFortnight(previousMin: number, currentMin: number): number[] {
+function createTwoWeeksOfUse(
+  previousMin: number,
+  currentMin: number,
+): number[] {
   return [...Array(7).fill(previousMin), ...Array(7).fill(currentMin)];
 }
 
@@ -97,7 +100,7 @@ describe('the first days', () => {
 
 describe('the comparison', () => {
   it('states a fall', async () => {
-    await renderHistory(createFortnight(66, 49));
+    await renderHistory(createTwoWeeksOfUse(66, 49));
 
     expect(
       screen.getByText('17 min less than the 7 days before'),
@@ -105,7 +108,7 @@ describe('the comparison', () => {
   });
 
   it('states a rise in a neutral colour', async () => {
-    await renderHistory(createFortnight(20, 45));
+    await renderHistory(createTwoWeeksOfUse(20, 45));
 
     expect(screen.getByText('25 min more than the 7 days before')).toHaveStyle({
       color: lightColors.onSurfaceVariant,
@@ -113,7 +116,7 @@ describe('the comparison', () => {
   });
 
   it('states that nothing changed', async () => {
-    await renderHistory(createFortnight(20, 20));
+    await renderHistory(createTwoWeeksOfUse(20, 20));
 
     expect(screen.getByText('The same as the 7 days before')).toBeOnTheScreen();
   });

@@ -57,7 +57,10 @@ async function selectDuration(preview: PreviewDriver): Promise<void> {
     await harness.dispatch(thunks.acceptQuest());
     await harness.dispatch(thunks.answerQuest(harness.getQuestSolution()));
   });
-  await preview.overlay.getByRole('radio', {name: '30 min'}).click();
+  // A real click is retried during the tap guard, and each retry scrolls the sheet out of position.
+  await preview.overlay
+    .getByRole('radio', {name: '30 min'})
+    .dispatchEvent('click');
 }
 
 async function failQuest(preview: PreviewDriver): Promise<void> {

@@ -260,7 +260,7 @@ describe('the standalone overlay', () => {
     expect(phone.shownOverlay).toBe('window');
   });
 
-  it('closes for an app that is not blocked', async () => {
+  it('does not open for an app that is not blocked', async () => {
     const phone = await startPhone({});
     await phone.device.openMainActivity();
     await phone.dispatchThunk(openBlock(VIDEO));

@@ -1,3 +1,4 @@
 export * from './GoldBalanceChip';
 export * from './GoldPrice';
 export * from './GoldTodayChip';
+export * from './useEarningHours';

@@ -62,6 +62,16 @@ export function DelayChangeDialog({
       </ConfirmDialog>
     );
   }
+
+  const notes: string[] = [];
+  if (pendingDelay) {
+    notes.push(
+      t('commitment.lengthen.cancelsShortening', {delay: pendingDelay}),
+    );
+  }
+  if (hasOtherChanges) {
+    notes.push(t('commitment.lengthen.keepsOtherChanges'));
+  }
   return (
     <ConfirmDialog
       {...sharedProps}
@@ -73,18 +83,7 @@ export function DelayChangeDialog({
         tone="success"
         icon="lightning-bolt"
         title={t('commitment.lengthen.appliesNow')}
-        lines={[
-          ...(pendingDelay
-            ? [
-                t('commitment.lengthen.cancelsShortening', {
-                  delay: pendingDelay,
-                }),
-              ]
-            : []),
-          ...(hasOtherChanges
-            ? [t('commitment.lengthen.keepsOtherChanges')]
-            : []),
-        ]}
+        lines={notes}
       />
     </ConfirmDialog>
   );

@@ -52,7 +52,7 @@ export function UsageCard({
   const {t} = useTranslation();
   const {isWide} = useLayout();
   const {days, todayUsedMs, averageMs, comparison} = usage;
-  const figure = averageMs === null ? 'todayOnly' : 'average';
+  const metricKey = averageMs === null ? 'todayOnly' : 'average';
   const Chart = days.length > DAYS_PER_WEEK ? MonthChart : WeekChart;
 
   return (
@@ -61,8 +61,8 @@ export function UsageCard({
         <View style={styles.summary}>
           <Text color="onSurfaceVariant">
             {appLabel === undefined
-              ? t(`history.${figure}.allApps`)
-              : t(`history.${figure}.oneApp`, {app: appLabel})}
+              ? t(`history.${metricKey}.allApps`)
+              : t(`history.${metricKey}.oneApp`, {app: appLabel})}
           </Text>
           <Text variant="displaySmall">
             {formatDuration(averageMs ?? todayUsedMs)}

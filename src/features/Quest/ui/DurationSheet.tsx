@@ -22,7 +22,7 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
   const {haptics} = useDevice();
   const {isWide} = useLayout();
   const {calendar, formatEndTime} = useTimeFormat();
-  // The wall clock's minutes do not start with those of the elapsed time, so this ticks each second.
+  // Ticks each second, because a minute of elapsed time is not aligned with the wall clock's.
   const nowAt = useNow();
   const [duration, setDuration] = useState<LockDuration | null>(null);
   const endsAt = duration && getLockEndAt(duration, nowAt, calendar);

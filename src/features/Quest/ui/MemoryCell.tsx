@@ -38,19 +38,19 @@ export function MemoryCell({
   const {name, icon, color} = getMemorySymbol(cellIndex);
   const iconSize = Math.round(size * ICON_SIZE_RATIO);
   const [isPressed, setIsPressed] = useState(false);
-  const isLit = isFlashing || (isPressed && isEnabled);
+  const isHighlighted = isFlashing || (isPressed && isEnabled);
 
   const tapGesture = Gesture.Tap()
     .withTestId(`memory-cell-${cellIndex}`)
     .runOnJS(true)
-    // By default, a press of over 500 ms would light the cell and not count.
+    // By default, a press of over 500 ms would highlight the cell and not count.
     .maxDuration(MINUTE_MS)
     .onBegin(() => setIsPressed(true))
     .onStart(() => onTap(cellIndex))
     .onFinalize(() => setIsPressed(false));
 
   const flashProgress = useDerivedValue(() =>
-    withTiming(isLit ? 1 : 0, FLASH_TIMING),
+    withTiming(isHighlighted ? 1 : 0, FLASH_TIMING),
   );
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{scale: 1 + (FLASH_SCALE - 1) * flashProgress.get()}],
@@ -72,7 +72,7 @@ export function MemoryCell({
           <Icon name={icon} size={iconSize} color={color} />
         </View>
         <Animated.View style={[styles.halo, flashStyle]}>
-          <View style={[styles.face, styles.lit]}>
+          <View style={[styles.face, styles.highlighted]}>
             <Icon name={icon} size={iconSize} color="onReward" />
           </View>
         </Animated.View>
@@ -110,5 +110,5 @@ const useStyles = createStyleHook(({colors, radii}) => ({
     borderRadius: radii.twoLineButton + HALO_WIDTH,
     backgroundColor: applyOpacity(colors.reward, 0.24),
   },
-  lit: {backgroundColor: colors.reward},
+  highlighted: {backgroundColor: colors.reward},
 }));

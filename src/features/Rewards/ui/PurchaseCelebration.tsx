@@ -16,7 +16,7 @@ import {
   TapGuard,
   useLayout,
 } from '../../../shared/ui';
-import {useFallingBalance} from '../hooks/useFallingBalance';
+import {useBalanceCountdown} from '../hooks/useBalanceCountdown';
 import {CelebrationArt} from './CelebrationArt';
 import {CelebrationText} from './CelebrationText';
 
@@ -28,8 +28,8 @@ interface PurchaseCelebrationProps {
 }
 
 /** A component of its own, so that only the chip renders on each frame of the count. */
-function FallingBalanceChip({spentGold}: {spentGold: number}): ReactElement {
-  return <GoldBalanceChip displayedGold={useFallingBalance(spentGold)} />;
+function AnimatedBalanceChip({spentGold}: {spentGold: number}): ReactElement {
+  return <GoldBalanceChip displayedGold={useBalanceCountdown(spentGold)} />;
 }
 
 function useArtSize(): number {
@@ -57,7 +57,7 @@ export function PurchaseCelebration({
   };
   const balance = (
     <View style={styles.balance}>
-      <FallingBalanceChip spentGold={item.cost} />
+      <AnimatedBalanceChip spentGold={item.cost} />
     </View>
   );
 

@@ -2,27 +2,27 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EARNING_END_HOUR, EARNING_START_HOUR} from '../../../entities/Wallet';
+import {useEarningHours} from '../../../entities/Wallet/ui';
 import {useAppSelector} from '../../../shared/hooks';
-import {formatTime, getStartOfDay, HOUR_MS} from '../../../shared/lib/time';
+import {getStartOfDay, HOUR_MS} from '../../../shared/lib/time';
 import {spacing, Text} from '../../../shared/ui';
 import {Coin} from '../../../shared/ui/art';
 
 export function GoldHint(): ReactElement {
   const {t} = useTranslation();
-  const hint = useAppSelector(({time: {localTime, is24HourFormat}}) => {
+  const {start} = useEarningHours();
+  const isEarningNow = useAppSelector(({time: {localTime}}) => {
     const hour = (localTime - getStartOfDay(localTime)) / HOUR_MS;
-    return hour >= EARNING_START_HOUR && hour < EARNING_END_HOUR
-      ? t('overlay.locked.gold')
-      : t('overlay.locked.goldLater', {
-          time: formatTime(EARNING_START_HOUR * HOUR_MS, is24HourFormat),
-        });
+    return hour >= EARNING_START_HOUR && hour < EARNING_END_HOUR;
   });
 
   return (
     <View style={styles.row}>
       <Coin size={20} />
       <Text variant="labelLarge" color="onRewardContainer" style={styles.hint}>
-        {hint}
+        {isEarningNow
+          ? t('overlay.locked.gold')
+          : t('overlay.locked.goldLater', {time: start})}
       </Text>
     </View>
   );

@@ -32,7 +32,7 @@ export function LockScene({lock}: {lock: Lock}): ReactElement {
   return (
     <View onLayout={onLayout} style={[styles.scene, edges]}>
       {size >= MIN_RING_SIZE && (
-        <KnightEntrance style={styles.medallion}>
+        <KnightEntrance style={styles.ringFrame}>
           <LockRing lock={lock} size={size} strokeWidth={size * STROKE_RATIO} />
           <View
             style={[
@@ -60,7 +60,7 @@ const useStyles = createStyleHook(({radii}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  medallion: {alignItems: 'center', justifyContent: 'center'},
+  ringFrame: {alignItems: 'center', justifyContent: 'center'},
   picture: {
     position: 'absolute',
     alignItems: 'center',

@@ -13,13 +13,13 @@ function useIsMonitoring(): boolean {
   const {scheduler, usageSource} = useDevice();
   const isVisible = useContext(ScreenVisibilityContext);
   const subscribe = useCallback(
-    (readAgain: () => void) => {
+    (onChange: () => void) => {
       if (!isVisible) {
         return () => {};
       }
-      const intervalId = setInterval(readAgain, SECOND_MS);
+      const intervalId = setInterval(onChange, SECOND_MS);
       // This signals when the main activity resumes.
-      const unsubscribe = usageSource.subscribe(readAgain);
+      const unsubscribe = usageSource.subscribe(onChange);
       return () => {
         clearInterval(intervalId);
         unsubscribe();

@@ -8,9 +8,10 @@ import {
   EARNING_START_HOUR,
   selectGoldEarnedToday,
 } from '../../../entities/Wallet';
+import {useEarningHours} from '../../../entities/Wallet/ui';
 import {selectWatchedApps} from '../../../entities/WatchedApp';
 import {useAppSelector} from '../../../shared/hooks';
-import {formatDuration, formatTime, HOUR_MS} from '../../../shared/lib/time';
+import {formatDuration, HOUR_MS} from '../../../shared/lib/time';
 import {Button, Card, ProgressRing, spacing, Text} from '../../../shared/ui';
 import {Coin} from '../../../shared/ui/art';
 
@@ -19,12 +20,7 @@ const FULL_DAY_GOLD =
   ((EARNING_END_HOUR - EARNING_START_HOUR) * HOUR_MS) / AWAY_MS_PER_GOLD;
 
 function useEarningTerms(): {duration: string; start: string; end: string} {
-  const is24HourFormat = useAppSelector(({time}) => time.is24HourFormat);
-  return {
-    duration: formatDuration(AWAY_MS_PER_GOLD),
-    start: formatTime(EARNING_START_HOUR * HOUR_MS, is24HourFormat),
-    end: formatTime(EARNING_END_HOUR * HOUR_MS, is24HourFormat),
-  };
+  return {duration: formatDuration(AWAY_MS_PER_GOLD), ...useEarningHours()};
 }
 
 function NoWatchedAppsCard(): ReactElement {

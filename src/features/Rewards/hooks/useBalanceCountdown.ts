@@ -12,7 +12,7 @@ import {motion} from '../../../shared/ui';
 const COUNT_DURATION_MS = 600;
 
 /** Counts down from the balance before `spentGold` was paid to the current one. */
-export function useFallingBalance(spentGold: number): number {
+export function useBalanceCountdown(spentGold: number): number {
   const gold = useAppSelector(state => state.wallet.gold);
   const animatedExtraGold = useSharedValue(spentGold);
   const [extraGold, setExtraGold] = useState(spentGold);
