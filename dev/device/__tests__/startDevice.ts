@@ -3,7 +3,12 @@ import {SimulatedDevice, type SimulatedDeviceOptions} from '..';
 
 export const VIDEO = 'com.example.video';
 export const CHAT = 'com.example.chat';
-export const COVER_TEXT = {title: 'Halt', homeLabel: 'Home', openLabel: 'Open'};
+export const COVER_TEXT = {
+  title: 'Halt',
+  homeLabel: 'Home',
+  openLabel: 'Open',
+  openHint: 'Hint',
+};
 
 /** Starts an app that does nothing. `services` belongs to its first process. */
 export async function startDevice(

@@ -14,6 +14,7 @@ export function CoverWindow({text, onTap}: CoverWindowProps): ReactElement {
       <h1>{text.title}</h1>
       <button onClick={() => onTap('open')}>{text.openLabel}</button>
       <button onClick={() => onTap('home')}>{text.homeLabel}</button>
+      <p>{text.openHint}</p>
     </section>
   );
 }

@@ -199,6 +199,7 @@ export class OverlayController {
         }),
         homeLabel: i18n.t('system.coverWindow.home'),
         openLabel: i18n.t('system.coverWindow.open'),
+        openHint: i18n.t('system.coverWindow.openHint'),
       });
     } catch (error) {
       if (!(error instanceof PermissionDeniedError)) {

@@ -6,6 +6,8 @@ export interface CoverWindowText {
   homeLabel: string;
   /** Labels the button that goes Home and then opens the overlay activity standalone. */
   openLabel: string;
+  /** Says what to do on a phone that refuses that start too. */
+  openHint: string;
 }
 
 export interface OverlayStatus {

@@ -12,12 +12,13 @@ export function createAndroidOverlayHost(): OverlayHost {
   }
 
   return {
-    showBlockOverlay({title, homeLabel, openLabel}) {
+    showBlockOverlay({title, homeLabel, openLabel, openHint}) {
       clearStandaloneRequest();
       return NativeOverlayHost.showBlockOverlay(
         title,
         homeLabel,
         openLabel,
+        openHint,
       ).catch(rethrowNativeError);
     },
     openStandaloneOverlay() {

@@ -6,6 +6,7 @@ const TEXT = {
   title: 'Clips is blocked',
   homeLabel: 'Home',
   openLabel: 'Meet the knight',
+  openHint: 'Open Blocker Quests.',
 };
 
 beforeEach(() => {
@@ -25,6 +26,7 @@ it("passes the cover window's text in the spec's order", async () => {
     'Clips is blocked',
     'Home',
     'Meet the knight',
+    'Open Blocker Quests.',
   );
 });
 

@@ -53,6 +53,16 @@ describe('the overlay', () => {
     expect(phone.video.dailyUsedSec).toBe(0);
   });
 
+  it('says on the window where to find a knight that Android refuses', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      refusesActivityStarts: true,
+    });
+    await phone.openAppFor(1);
+    expect(phone.device.getState().coverWindow.openHint).toBe(
+      'If he does not appear, open Blocker Quests.',
+    );
+  });
+
   it('blocks an app that hides the window', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW, {hidesCoverWindow: true});
     await phone.openAppFor(0.1);

@@ -12,6 +12,7 @@ export interface Spec extends TurboModule {
     title: string,
     homeLabel: string,
     openLabel: string,
+    openHint: string,
   ): Promise<void>;
   /** Resolves once `readOverlayStatus` reflects the request. */
   openStandaloneOverlay(): Promise<void>;

@@ -56,6 +56,15 @@
                 android:layout_marginTop="8dp"
                 android:backgroundTint="@color/dark_surface_variant"
                 android:textColor="@color/dark_on_surface" />
+
+            <TextView
+                android:id="@+id/cover_hint"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:layout_marginTop="16dp"
+                android:gravity="center"
+                android:textColor="@color/dark_on_surface"
+                android:textSize="14sp" />
         </LinearLayout>
     </LinearLayout>
 </ScrollView>

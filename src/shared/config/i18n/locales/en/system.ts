@@ -4,6 +4,7 @@ export const system = {
     title: '{{app}} is blocked',
     home: 'Home',
     open: 'Meet the knight',
+    openHint: 'If he does not appear, open Blocker Quests.',
   },
   notice: {
     channelName: 'Lost permissions',
