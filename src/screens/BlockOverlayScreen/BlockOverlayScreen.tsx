@@ -19,13 +19,15 @@ export function BlockOverlayScreen(): ReactElement {
   const step = useAppSelector(state =>
     app ? selectOverlayStep(state, app.id) : null,
   );
+  // Behind the cover window, the entrance, the tap guard and a memory sequence would run unseen.
+  const isCovered = useAppSelector(state => state.overlay.isCovered);
   useBackHandler(() => overlayHost.navigateHome());
 
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <KeyboardSafeView>
-        {app && step && (
+        {app && step && !isCovered && (
           // The key restarts the guard and the entrance at each step.
           <TapGuard key={`${app.id}/${step}`} style={styles.screen}>
             <CurrentStep app={app} step={step} />
