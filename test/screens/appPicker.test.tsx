@@ -146,7 +146,7 @@ describe('the picker’s list', () => {
     expect(within(getRow('Tool')).getByText(caution)).toBeOnTheScreen();
   });
 
-  it('names the delay that stopping later waits out', async () => {
+  it('names the delay for unwatching an app', async () => {
     const phone = await renderApp();
     await phone.dispatch(setCommitmentDelay(168));
 
@@ -224,7 +224,7 @@ describe('adding apps', () => {
     expect(getRow('Video')).toBeChecked();
   });
 
-  it('is abandoned by Back', async () => {
+  it('is cancelled by Back', async () => {
     const phone = await openPicker();
     await phone.press(getRow('Video'));
 

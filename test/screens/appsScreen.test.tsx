@@ -288,7 +288,7 @@ describe('the list', () => {
     },
   );
 
-  it('gives way to the empty state when the last app is unwatched', async () => {
+  it('is replaced by the empty state when the last app is unwatched', async () => {
     const phone = await renderApp({watchedApps: {[VIDEO]: LIMITS}});
     await phone.dispatch(unwatchApp(VIDEO));
 

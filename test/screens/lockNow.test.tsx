@@ -72,7 +72,7 @@ describe('the Lock now sheet', () => {
     ).toBeOnTheScreen();
   });
 
-  it('keeps the end time true while it stays open', async () => {
+  it('updates the end time while it stays open', async () => {
     const phone = await openSheet();
 
     await phone.advanceTime(3 * MINUTE_MS);
@@ -143,6 +143,17 @@ describe('a manual lock', () => {
     await phone.spendTimeInApp(CHAT, SECOND_MS);
 
     expect(phone.device.getState().overlay.isActivityVisible).toBe(true);
+  });
+
+  it('names the day of an end after midnight on the overlay', async () => {
+    const phone = await renderAppAtTwoPm({startTime: '2027-01-11T23:15:00'});
+    await lockAllApps(phone, '2 h');
+
+    await phone.spendTimeInApp(CHAT, SECOND_MS);
+
+    expect(
+      screen.getByRole('heading', {name: 'Locked until 01:15 tomorrow'}),
+    ).toBeOnTheScreen();
   });
 
   it('never shortens a running lock', async () => {

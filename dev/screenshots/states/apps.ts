@@ -137,7 +137,7 @@ export const states: ScreenState[] = [
       ),
     },
     arrange: ({app}) =>
-      app.getByText('Application 30').scrollIntoViewIfNeeded(),
+      app.getByText('Application 17').scrollIntoViewIfNeeded(),
   },
   {
     name: 'long-labels',

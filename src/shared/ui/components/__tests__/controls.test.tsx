@@ -6,9 +6,11 @@ import {
   DurationPicker,
   FilterChip,
   FixedWidthDigits,
+  InlineButton,
   Switch,
   TextField,
 } from '..';
+import {DisplayContext} from '../../display';
 import {renderWithUi} from './renderWithUi';
 
 const INCLUDE_HIDDEN = {includeHiddenElements: true};
@@ -41,6 +43,22 @@ describe('Button', () => {
     );
 
     expect(onPress).not.toHaveBeenCalled();
+  });
+});
+
+describe('InlineButton', () => {
+  it('is named by its aria-label', () => {
+    renderWithUi(
+      <InlineButton
+        label="Answer"
+        aria-label="Answer for Clips"
+        onPress={jest.fn()}
+      />,
+    );
+
+    expect(
+      screen.getByRole('button', {name: 'Answer for Clips'}),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -119,6 +137,18 @@ describe('FixedWidthDigits', () => {
 });
 
 describe('TextField', () => {
+  it('lets its label wrap at 200% text', () => {
+    renderWithUi(
+      <DisplayContext value={{colorScheme: 'light', fontScale: 2}}>
+        <TextField label="Answer" value="" onChangeText={jest.fn()} />
+      </DisplayContext>,
+    );
+
+    expect(screen.getByText('Answer', INCLUDE_HIDDEN)).not.toHaveProp(
+      'numberOfLines',
+    );
+  });
+
   it('keeps its value when the owner rejects the typed text', () => {
     renderWithUi(
       <TextField label="Answer" value="wax" onChangeText={jest.fn()} />,

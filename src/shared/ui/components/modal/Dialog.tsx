@@ -59,6 +59,7 @@ export function Dialog({
             exiting={fadeOut}
             style={styles.dialog}>
             <ScrollView
+              persistentScrollbar
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
