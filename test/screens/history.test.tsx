@@ -69,7 +69,7 @@ describe('the first days', () => {
 
     const labels = screen
       .getAllByLabelText(/^(Today|\w+ \d+ Jan): /)
-      .map(bar => bar.props['aria-label']);
+      .map(bar => bar.props['aria-label'].replaceAll('\u00a0', ' '));
 
     expect(labels).toEqual([
       'Thu 7 Jan: Not watched',

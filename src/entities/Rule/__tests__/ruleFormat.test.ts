@@ -21,7 +21,7 @@ describe('formatCurfews', () => {
     ];
 
     expect(formatCurfews(curfews, true)).toBe(
-      '22:00 – 06:00, every day; 13:00 – 14:00, Friday',
+      '22:00\u00a0– 06:00, every day; 13:00\u00a0– 14:00, Friday',
     );
   });
 
