@@ -8,7 +8,7 @@ export interface DisplaySettings {
   isScreenReaderEnabled: boolean;
 }
 
-export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
+const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   colorScheme: 'light',
   orientation: 'portrait',
   fontScale: 1,

@@ -161,7 +161,8 @@ describe('the list', () => {
   it('drops a change when it takes effect', async () => {
     const phone = await renderWithRaisedCap();
 
-    await phone.advanceTime(DAY_MS);
+    await phone.returnAfterScreenOff(DAY_MS - MINUTE_MS);
+    await phone.advanceTime(MINUTE_MS);
 
     expect(screen.getByText('No pending changes')).toBeOnTheScreen();
   });

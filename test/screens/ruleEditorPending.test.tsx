@@ -69,7 +69,8 @@ describe('rule editor: a field with a pending change', () => {
     const phone = await renderEditorWithPendingCap();
     await phone.press(screen.getByRole('radio', {name: 'Sitting limit 5 min'}));
 
-    await phone.advanceTime(24 * HOUR_MS);
+    await phone.returnAfterScreenOff(22 * HOUR_MS);
+    await phone.advanceTime(2 * HOUR_MS);
     await pressButton(phone, 'Save');
 
     expect(getRule(phone)).toMatchObject({sittingLimitMin: 5, dailyCapMin: 60});

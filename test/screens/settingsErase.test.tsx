@@ -89,7 +89,8 @@ describe('a pending erase', () => {
   it('leaves no key behind when it applies', async () => {
     const phone = await renderWithPendingErase();
 
-    await phone.advanceTime(DAY_MS + HOUR_MS);
+    await phone.returnAfterScreenOff(DAY_MS - HOUR_MS);
+    await phone.advanceTime(2 * HOUR_MS);
 
     expect(phone.device.getStorageItems()).toEqual({});
   });
