@@ -115,6 +115,15 @@ describe('the commitment delay', () => {
     });
   });
 
+  it('keeps the wait when the same shorter delay is chosen again', async () => {
+    const phone = await TestPhone.startWithRule({});
+    await setDelay(phone, 168);
+    await setDelay(phone, 24);
+    await phone.advanceSeconds(3600);
+    await setDelay(phone, 24);
+    expect(getRemainingSeconds(phone)).toEqual([601_200]);
+  });
+
   it('restarts the wait for another shorter delay', async () => {
     const phone = await TestPhone.startWithRule({});
     await setDelay(phone, 720);

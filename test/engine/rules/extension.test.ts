@@ -64,6 +64,17 @@ describe('the extension', () => {
     expect(phone.snapshot.overlay).toMatchObject({canExtend: true});
   });
 
+  it('is offered past the cap after one that began below the cap', async () => {
+    const phone = await startExtended({sittingLimitMin: 1, dailyCapMin: 2});
+    await phone.advanceSeconds(100);
+    await phone.goHomeFor(900);
+    await phone.openAppFor(1);
+    expect(phone.snapshot.overlay).toMatchObject({
+      reason: 'daily',
+      canExtend: true,
+    });
+  });
+
   it('is offered past the cap again on the next date', async () => {
     const phone = await startExtended({dailyCapMin: 1});
     await phone.turnScreenOffFor(86_400);

@@ -43,6 +43,15 @@ describe('leaving a block', () => {
     expect(phone.video.lock).toEqual(SHORT_LOCK_AFTER_10_MINUTES);
   });
 
+  it('locks for 15 minutes when only the cover window was on screen', async () => {
+    const phone = await TestPhone.startWithRule({sittingLimitMin: 1});
+    phone.device.setFaults({refusesActivityStarts: true});
+    await phone.openAppFor(90);
+    await phone.device.tapCoverWindowButton('home');
+    await phone.advanceSeconds(600);
+    expect(phone.video.lock).toEqual(SHORT_LOCK_AFTER_10_MINUTES);
+  });
+
   it('counts as a refusal after two visits that add up to 3 s', async () => {
     const phone = await startBlockedFor(2, {sittingLimitMin: 1});
     await phone.goHomeFor(10);

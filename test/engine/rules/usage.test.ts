@@ -24,6 +24,15 @@ describe('usage', () => {
     });
   });
 
+  it('keeps the first date of an app that is added while it is watched', async () => {
+    const phone = await TestPhone.startWithRule({});
+    await phone.turnScreenOffFor(86_400);
+    await phone.watchApp('video', {});
+    expect(phone.getState().watchedApps['com.example.video'].addedDate).toBe(
+      '2027-01-11',
+    );
+  });
+
   it('gives a new app only its use since midnight', async () => {
     const phone = await TestPhone.startWithRule(
       {},
