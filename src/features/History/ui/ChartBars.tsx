@@ -6,7 +6,7 @@ import {useAppTheme} from '../../../shared/ui';
 import {
   getBarHeight,
   getScaleMs,
-  PLOT_HEIGHT,
+  usePlotHeight,
   type ChartProps,
 } from './chartLayout';
 
@@ -34,6 +34,7 @@ export function CapLine({y}: {y: number}): ReactElement {
 export const ChartBars = memo(({days, capMin}: ChartProps): ReactElement => {
   const {colors} = useAppTheme();
   const [width, setWidth] = useState(0);
+  const plotHeight = usePlotHeight();
   const scaleMs = getScaleMs({days, capMin});
   const columnWidth = width / days.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
@@ -43,15 +44,15 @@ export const ChartBars = memo(({days, capMin}: ChartProps): ReactElement => {
       aria-hidden
       style={styles.plot}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Svg width={width} height={PLOT_HEIGHT}>
+      <Svg width={width} height={plotHeight}>
         {days.map(({date, usedMs, isToday}, index) => {
-          const height = getBarHeight(usedMs ?? 0, scaleMs);
+          const height = getBarHeight(usedMs ?? 0, scaleMs, plotHeight);
           const color = isToday ? colors.reward : colors.primary;
           return (
             <Rect
               key={date}
               x={(index + 0.5) * columnWidth - barWidth / 2}
-              y={PLOT_HEIGHT - height}
+              y={plotHeight - height}
               width={barWidth}
               height={height}
               rx={Math.min(MAX_BAR_RADIUS, barWidth / 2, height / 2)}
@@ -61,7 +62,9 @@ export const ChartBars = memo(({days, capMin}: ChartProps): ReactElement => {
         })}
         {capMin !== null && (
           <CapLine
-            y={PLOT_HEIGHT - getBarHeight(capMin * MINUTE_MS, scaleMs)}
+            y={
+              plotHeight - getBarHeight(capMin * MINUTE_MS, scaleMs, plotHeight)
+            }
           />
         )}
       </Svg>

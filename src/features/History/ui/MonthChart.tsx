@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {createStyleHook} from '../../../shared/ui';
 import {AxisLabel} from './AxisLabel';
 import {ChartBars} from './ChartBars';
-import {PLOT_HEIGHT, type ChartProps} from './chartLayout';
+import {usePlotHeight, type ChartProps} from './chartLayout';
 import {ChartTouchArea} from './ChartTouchArea';
 import {DayReadout} from './DayReadout';
 import {formatBarLabel} from './formatDay';
@@ -13,6 +13,7 @@ import {formatBarLabel} from './formatDay';
 export function MonthChart({days, capMin}: ChartProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const plotHeight = usePlotHeight();
   const lastIndex = days.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const selectedDay = days[selectedIndex];
@@ -20,7 +21,7 @@ export function MonthChart({days, capMin}: ChartProps): ReactElement {
 
   return (
     <View style={styles.chart}>
-      <View style={styles.plot}>
+      <View style={[styles.plot, {height: plotHeight}]}>
         {days.map((day, index) => (
           <View
             key={day.date}
@@ -58,7 +59,7 @@ export function MonthChart({days, capMin}: ChartProps): ReactElement {
 
 const useStyles = createStyleHook(({colors, spacing, radii}) => ({
   chart: {gap: spacing.sm},
-  plot: {flexDirection: 'row', height: PLOT_HEIGHT},
+  plot: {flexDirection: 'row'},
   column: {flex: 1, marginVertical: -spacing.xs, borderRadius: radii.full},
   selected: {backgroundColor: colors.outlineVariant},
   axis: {flexDirection: 'row', justifyContent: 'space-between'},

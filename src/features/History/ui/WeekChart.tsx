@@ -9,7 +9,7 @@ import {
   getBarHeight,
   getScaleMs,
   MAX_LABEL_FONT_SCALE,
-  PLOT_HEIGHT,
+  usePlotHeight,
   type ChartProps,
 } from './chartLayout';
 import {formatBarLabel} from './formatDay';
@@ -40,6 +40,7 @@ function BarValue({usedMs, isToday, barHeight}: BarValueProps): ReactElement {
 
 export function WeekChart({days, capMin}: ChartProps): ReactElement {
   const {t} = useTranslation();
+  const plotHeight = usePlotHeight();
   const scaleMs = getScaleMs({days, capMin});
 
   return (
@@ -52,12 +53,12 @@ export function WeekChart({days, capMin}: ChartProps): ReactElement {
           role="img"
           aria-label={formatBarLabel(day)}
           style={styles.column}>
-          <View style={styles.plot}>
+          <View style={[styles.plot, {height: plotHeight}]}>
             {day.usedMs !== null && (
               <BarValue
                 usedMs={day.usedMs}
                 isToday={day.isToday}
-                barHeight={getBarHeight(day.usedMs, scaleMs)}
+                barHeight={getBarHeight(day.usedMs, scaleMs, plotHeight)}
               />
             )}
           </View>
@@ -73,7 +74,7 @@ export function WeekChart({days, capMin}: ChartProps): ReactElement {
 const styles = StyleSheet.create({
   chart: {flexDirection: 'row', marginHorizontal: -spacing.xs},
   column: {flex: 1, alignItems: 'center', gap: spacing.sm},
-  plot: {height: PLOT_HEIGHT, justifyContent: 'flex-end'},
+  plot: {justifyContent: 'flex-end'},
   // Wider than a column on a narrow screen, so that the label never wraps.
   axisLabel: {width: 56, alignItems: 'center'},
 });

@@ -1,8 +1,10 @@
 import {MINUTE_MS} from '../../../shared/lib/time';
+import {useLayout} from '../../../shared/ui';
 import type {HistoryDay} from '../model';
 
-/** In dp. */
-export const PLOT_HEIGHT = 200;
+/** In dp. The wide plot leaves room for its axis in a landscape window. */
+const PLOT_HEIGHT = 200;
+const WIDE_PLOT_HEIGHT = 140;
 /** A day with no use or no data keeps a stub, so that the axis has no gaps. */
 const MIN_BAR_HEIGHT = 3;
 /** Keeps the stroke of a cap line at the maximum inside the plot. */
@@ -18,6 +20,10 @@ export interface ChartProps {
   capMin: number | null;
 }
 
+export function usePlotHeight(): number {
+  return useLayout().isWide ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT;
+}
+
 /** Returns the duration that fills the plot. */
 export function getScaleMs({days, capMin}: ChartProps): number {
   return Math.max(
@@ -27,9 +33,13 @@ export function getScaleMs({days, capMin}: ChartProps): number {
   );
 }
 
-export function getBarHeight(durationMs: number, scaleMs: number): number {
+export function getBarHeight(
+  durationMs: number,
+  scaleMs: number,
+  plotHeight: number,
+): number {
   return Math.max(
     MIN_BAR_HEIGHT,
-    (durationMs / scaleMs) * (PLOT_HEIGHT - TOP_PADDING),
+    (durationMs / scaleMs) * (plotHeight - TOP_PADDING),
   );
 }
