@@ -79,6 +79,14 @@ export class PreviewDriver {
     return this.runInPage(({pressBack}) => pressBack());
   }
 
+  /**
+   * Waits until a layer that has just opened takes touches. An earlier click is retried, and each
+   * retry scrolls its target to another position.
+   */
+  waitForLayer(name: string): Promise<void> {
+    return this.app.getByRole('dialog', {name}).hover();
+  }
+
   /** Returns the console errors, warnings and page errors since the last call. */
   takeConsoleProblems(): string[] {
     return this.consoleProblems.splice(0);

@@ -4,8 +4,9 @@ import type {ScreenState} from '../screenState';
 
 const {chatter, clips} = FICTIONAL_APPS;
 
-function openPicker({app}: PreviewDriver): Promise<void> {
-  return app.getByRole('button', {name: 'Add apps'}).click();
+async function openPicker(preview: PreviewDriver): Promise<void> {
+  await preview.app.getByRole('button', {name: 'Add apps'}).click();
+  await preview.waitForLayer('Add apps');
 }
 
 export const states: ScreenState[] = [

@@ -8,11 +8,10 @@ const LONG_LABEL_APP = {
   label: 'Международная видеоплатформа 動画プレーヤー',
 };
 
-async function openHistory({app}: PreviewDriver): Promise<Locator> {
-  await app.getByRole('button', {name: 'History'}).click();
-  const history = app.getByRole('dialog', {name: 'History'});
-  await history.waitFor();
-  return history;
+async function openHistory(preview: PreviewDriver): Promise<Locator> {
+  await preview.app.getByRole('button', {name: 'History'}).click();
+  await preview.waitForLayer('History');
+  return preview.app.getByRole('dialog', {name: 'History'});
 }
 
 /** Uses the app once a day, starting today, and ends on the last of those days. */

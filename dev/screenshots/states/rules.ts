@@ -29,11 +29,11 @@ function pressButton(app: Locator, name: string | RegExp): Promise<void> {
 }
 
 async function openEditor(
-  {app}: PreviewDriver,
+  preview: PreviewDriver,
   label = 'Clips',
 ): Promise<void> {
-  await pressButton(app, label);
-  await app.getByRole('button', {name: 'Save'}).waitFor();
+  await pressButton(preview.app, label);
+  await preview.waitForLayer(`Rules for ${label}`);
 }
 
 async function openUsedAppEditor(preview: PreviewDriver): Promise<void> {
