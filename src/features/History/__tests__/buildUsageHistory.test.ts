@@ -124,6 +124,7 @@ describe('the comparison', () => {
 
     expect(comparison).toEqual({
       differenceMs: -10 * MINUTE_MS,
+      previousDayCount: 7,
       hasExcludedApps: false,
     });
   });
@@ -134,6 +135,14 @@ describe('the comparison', () => {
     });
 
     expect(comparison?.differenceMs).toBe(0);
+  });
+
+  it('counts only the earlier days that have data', () => {
+    const {comparison} = buildHistory({
+      video: {addedDay: 12, minutesByDay: {12: 20, 14: 180}},
+    });
+
+    expect(comparison?.previousDayCount).toBe(2);
   });
 
   it('is null when the period before has no data', () => {
@@ -158,6 +167,10 @@ describe('the comparison', () => {
       chat: {addedDay: 15, minutesByDay: {15: 300}},
     });
 
-    expect(comparison).toEqual({differenceMs: 0, hasExcludedApps: true});
+    expect(comparison).toEqual({
+      differenceMs: 0,
+      previousDayCount: 7,
+      hasExcludedApps: true,
+    });
   });
 });

@@ -23,6 +23,8 @@ export interface HistoryDay {
 export interface PeriodComparison {
   /** The daily average minus that of the previous period. */
   differenceMs: number;
+  /** How many days of the previous period have data. */
+  previousDayCount: number;
   /** True when an app is left out because it has no data in one of the periods. */
   hasExcludedApps: boolean;
 }
@@ -89,9 +91,17 @@ function comparePeriods(query: HistoryQuery): PeriodComparison | null {
       : currentMs - previousMs;
   });
   const differenceMs = sumKnownValues(differencesMs);
-  return differenceMs === null
-    ? null
-    : {differenceMs, hasExcludedApps: differencesMs.includes(null)};
+  if (differenceMs === null) {
+    return null;
+  }
+  const comparedApps = apps.filter((_, index) => differencesMs[index] !== null);
+  return {
+    differenceMs,
+    previousDayCount: previousDates.filter(date =>
+      comparedApps.some(app => findUsedMs(dailyUsage, app, date) !== null),
+    ).length,
+    hasExcludedApps: comparedApps.length < apps.length,
+  };
 }
 
 export function buildUsageHistory(query: HistoryQuery): UsageHistory {

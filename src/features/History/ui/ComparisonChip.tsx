@@ -33,7 +33,7 @@ export function ComparisonChip({
       {...TREND_STYLES[trend]}
       label={t(`history.comparison.${trend}`, {
         duration: formatDuration(Math.abs(differenceMs)),
-        dayCount,
+        period: t('history.comparison.period', {count: dayCount}),
       })}
     />
   );

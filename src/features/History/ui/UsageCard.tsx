@@ -70,7 +70,7 @@ export function UsageCard({
           {comparison && (
             <ComparisonChip
               differenceMs={comparison.differenceMs}
-              dayCount={days.length}
+              dayCount={comparison.previousDayCount}
             />
           )}
         </View>

@@ -12,9 +12,11 @@ export const history = {
     oneApp: 'Today so far in {{app}}',
   },
   comparison: {
-    less: '{{duration}} less than the {{dayCount}} days before',
-    more: '{{duration}} more than the {{dayCount}} days before',
-    same: 'The same as the {{dayCount}} days before',
+    less: '{{duration}} less than {{period}}',
+    more: '{{duration}} more than {{period}}',
+    same: 'The same as {{period}}',
+    period_one: 'the day before',
+    period_other: 'the {{count}} days before',
   },
   notes: {
     todayOnly: 'Your daily average starts tomorrow.',
