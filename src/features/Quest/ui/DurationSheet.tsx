@@ -38,6 +38,14 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
     </Text>
   );
 
+  const outlastingNotice = endsAt !== null && (
+    <OutlastingNotice
+      appId={app.id}
+      endsAt={endsAt}
+      style={isWide && styles.column}
+    />
+  );
+
   return (
     <Sheet
       title={t('quest.duration.title')}
@@ -54,14 +62,8 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
         </View>
       }
       footer={
-        <View style={[styles.footer, isWide && styles.wideFooter]}>
-          {endsAt !== null && (
-            <OutlastingNotice
-              appId={app.id}
-              endsAt={endsAt}
-              style={isWide && styles.column}
-            />
-          )}
+        <View style={isWide && styles.wideFooter}>
+          {isWide && outlastingNotice}
           <Button
             variant="reward"
             icon="lock"
@@ -77,6 +79,8 @@ export function DurationSheet({app}: {app: WatchedApp}): ReactElement {
         </View>
       }>
       <TapGuard style={styles.options}>
+        {/* The sheet grows upwards, so a notice above the options does not move them. */}
+        {!isWide && outlastingNotice}
         <LockDurationPicker
           tone="reward"
           label={t('quest.duration.label')}
@@ -100,8 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  footer: {gap: spacing.sm},
-  wideFooter: {flexDirection: 'row'},
+  wideFooter: {flexDirection: 'row', gap: spacing.sm},
   column: {flex: 1},
   options: {gap: spacing.md, marginBottom: -spacing.md},
 });
