@@ -27,7 +27,7 @@ export const checkpointSchema = z.object({
   settledAt: z.number(),
   historyAnchor: historyAnchorSchema.nullable(),
   /** The boots since `settledAt`, which Android 9 and earlier do not record. */
-  unsettledBoots: z.array(z.number()).default([]),
+  unsettledBoots: z.array(z.number()),
 });
 
 export type HistoryAnchor = z.infer<typeof historyAnchorSchema>;
