@@ -2,7 +2,7 @@ import type {Store, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 import mitt from 'mitt';
 import {getElapsedTime} from '../entities/Time';
-import type {DeviceServices, Unsubscribe} from '../shared/device';
+import type {DeviceServices} from '../shared/device';
 import {stateCommitted} from '../shared/lib/recordSlice';
 import type {ElapsedTime} from '../shared/lib/time';
 import type {Command, CommandResult} from './commands';
@@ -38,8 +38,7 @@ export class Engine {
   private readonly overlay: OverlayController;
   private readonly pipeline: RunPipeline;
   private readonly wakeUps: WakeUpScheduler;
-  private pendingSubscriptions: (() => Unsubscribe)[] = [];
-  private readonly subscriptions: Unsubscribe[] = [];
+  private pendingSubscriptions: (() => void)[] = [];
   private syncLoop: Promise<void> | null = null;
   private isSyncRequested = false;
 
@@ -74,11 +73,6 @@ export class Engine {
         }),
     ];
     this.requestSync();
-  }
-
-  stop(): void {
-    this.subscriptions.forEach(unsubscribe => unsubscribe());
-    this.wakeUps.stopWakeUps();
   }
 
   /** Queries the usage events and runs. Requests during a query cause one more. Never rejects. */
@@ -130,8 +124,7 @@ export class Engine {
   /** Comes before the first query, so that no signal is lost. One that throws is tried again. */
   private subscribeToDevice(): void {
     this.pendingSubscriptions = this.pendingSubscriptions.filter(
-      subscribe =>
-        !this.runIsolated(() => this.subscriptions.push(subscribe())),
+      subscribe => !this.runIsolated(subscribe),
     );
   }
 

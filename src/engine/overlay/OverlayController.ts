@@ -121,7 +121,11 @@ export class OverlayController {
 
   private getPresenceDeadline(state: EngineState): ElapsedTime {
     if (this.isCoverUp()) {
-      return this.nextShowAt;
+      // A time in the past means that this run could not act, and an immediate one could not either.
+      const {nowAt} = state.time;
+      return this.nextShowAt > nowAt
+        ? this.nextShowAt
+        : nowAt + SHOW_RETRY_INTERVAL_MS;
     }
     if (!this.presence) {
       return Infinity;

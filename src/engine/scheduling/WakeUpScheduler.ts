@@ -7,7 +7,7 @@ import {IDLE_POLL_INTERVAL_MS} from './getPollIntervalMs';
 /** Owns everything that wakes the engine: the deadline timer, the native poll, the service and the task. */
 export class WakeUpScheduler {
   private timerId: TimerId | null = null;
-  private retryTimerId: TimerId | null = null;
+  private isRetryScheduled = false;
   // Undefined until the first run, which must always tell the native side.
   private pollIntervalMs: number | null | undefined;
   private needsService: boolean | undefined;
@@ -33,22 +33,14 @@ export class WakeUpScheduler {
 
   /** Wakes the engine 5 s after an error, whatever becomes of the deadline timer. */
   scheduleRetry(): void {
-    this.retryTimerId ??= this.device.scheduler.scheduleTimer(
-      IDLE_POLL_INTERVAL_MS,
-      () => {
-        this.retryTimerId = null;
-        this.onTimer();
-      },
-    );
-  }
-
-  stopWakeUps(): void {
-    this.setTimer(null);
-    this.setPollInterval(null);
-    if (this.retryTimerId !== null) {
-      this.device.scheduler.cancelTimer(this.retryTimerId);
-      this.retryTimerId = null;
+    if (this.isRetryScheduled) {
+      return;
     }
+    this.device.scheduler.scheduleTimer(IDLE_POLL_INTERVAL_MS, () => {
+      this.isRetryScheduled = false;
+      this.onTimer();
+    });
+    this.isRetryScheduled = true;
   }
 
   setPollInterval(intervalMs: number | null): void {

@@ -1,4 +1,4 @@
-import {selectAllowanceMs} from '../../entities/Block';
+import {selectAllowanceMs, selectIsBlocked} from '../../entities/Block';
 import {selectPendingChanges} from '../../entities/PendingChange';
 import {getCurfewPhase} from '../../entities/Rule';
 import {getSittingCloseAt} from '../../entities/Sitting';
@@ -45,9 +45,11 @@ function getUsageDeadlines(
   const deadlines = Object.values(state.sittings).map(getSittingCloseAt);
   for (const packageName of packagesInUse) {
     if (selectIsWatched(state, packageName)) {
-      const allowanceMs = selectAllowanceMs(state, packageName);
+      // The allowance of a blocked or covered app does not run down.
       const limitAt =
-        allowanceMs > 0 ? state.checkpoint.settledAt + allowanceMs : Infinity;
+        state.overlay.isCovered || selectIsBlocked(state, packageName)
+          ? Infinity
+          : state.checkpoint.settledAt + selectAllowanceMs(state, packageName);
       deadlines.push(limitAt, state.time.nowAt + IDLE_POLL_INTERVAL_MS);
     } else if (packageName === OWN_PACKAGE_NAME) {
       deadlines.push(state.time.nowAt + SCREEN_REFRESH_INTERVAL_MS);

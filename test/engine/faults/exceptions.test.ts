@@ -29,6 +29,16 @@ describe.each(ENGINE_CALL_NAMES)('blocking goes on after %s', name => {
     await expectBlocking(phone);
   });
 
+  it('throws, at no more than ten queries a second', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW);
+    phone.device.setFaults(faults);
+    const initialCount = phone.device.measurements.appQueryCount;
+    await phone.openAppFor(3);
+    const queryCount = phone.device.measurements.appQueryCount - initialCount;
+    phone.device.setFaults({failingCallCount: 0});
+    expect(queryCount).toBeLessThanOrEqual(30);
+  });
+
   it('throws with the screen off', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW);
     phone.device.setFaults(faults);

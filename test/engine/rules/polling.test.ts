@@ -46,3 +46,38 @@ describe('the poll interval', () => {
     expect(getPollIntervalMs(phone)).toBeNull();
   });
 });
+
+describe('an app that is resumed with 0.1 s left, while its time does not count', () => {
+  async function startNearLimit() {
+    const phone = await TestPhone.startWithRule({dailyCapMin: 1});
+    await phone.openAppFor(59.9);
+    await phone.device.openMainActivity();
+    return phone;
+  }
+
+  async function countQueriesInOneMinute(phone) {
+    const initialCount = phone.device.measurements.appQueryCount;
+    await phone.advanceSeconds(60);
+    return phone.device.measurements.appQueryCount - initialCount;
+  }
+
+  it('is queried every 5 s during a lock that cannot be shown', async () => {
+    const phone = await startNearLimit();
+    await phone.performAction('lockNow', {apps: ['video'], lockDuration: 25});
+    await phone.device.setPermission('overlay', false);
+    await phone.openAppFor(5);
+    expect(await countQueriesInOneMinute(phone)).toBe(12);
+  });
+
+  it("is queried every second under another app's cover window", async () => {
+    const phone = await startNearLimit();
+    await phone.watchApp('chat', {});
+    await phone.performAction('lockNow', {apps: ['chat'], lockDuration: 25});
+    phone.device.setFaults({refusesActivityStarts: true});
+    await phone.device.openApp('com.example.chat');
+    await phone.advanceSeconds(1);
+    await phone.performAction('openSplitScreen', {apps: ['chat', 'video']});
+    await phone.advanceSeconds(5);
+    expect(await countQueriesInOneMinute(phone)).toBe(60);
+  });
+});

@@ -1,7 +1,7 @@
 import type {ArithmeticQuest, Quest, QuestAnswer} from './quest';
 
 /** Ignores letter case, extra spaces, a leading article, closing punctuation and the kind of apostrophe. */
-export function normalizeAnswer(text: string): string {
+function normalizeAnswer(text: string): string {
   return text
     .toLowerCase()
     .replace(/[‘’ʼ`´]/g, "'")

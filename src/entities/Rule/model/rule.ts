@@ -33,7 +33,7 @@ export type Rules = Record<string, Rule>;
 /** The fields to change. The others keep their values. */
 export type RuleEdit = Partial<Rule>;
 
-export const DEFAULT_RULE: Rule = {
+const DEFAULT_RULE: Rule = {
   sittingLimitMin: null,
   dailyCapMin: null,
   curfews: [],

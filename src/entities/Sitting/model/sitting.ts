@@ -10,7 +10,7 @@ import {questSchema} from '../../Quest';
 export const SITTING_TIMEOUT_MS = 10 * MINUTE_MS;
 export const EXTENSION_MS = 5 * MINUTE_MS;
 
-export const blockReasonSchema = z.enum(['sitting', 'daily', 'curfew']);
+const blockReasonSchema = z.enum(['sitting', 'daily', 'curfew']);
 
 const blockSchema = z.object({
   /** The reason last shown. */
