@@ -1,6 +1,6 @@
 import {selectAllowanceMs, selectIsBlocked} from '../../entities/Block';
 import {selectPendingChanges} from '../../entities/PendingChange';
-import {getCurfewPhase} from '../../entities/Rule';
+import {selectCurfewEdges} from '../../entities/Rule';
 import {getSittingCloseAt} from '../../entities/Sitting';
 import {selectIsWatched} from '../../entities/WatchedApp';
 import {OWN_PACKAGE_NAME} from '../../shared/device';
@@ -21,15 +21,16 @@ const SCREEN_REFRESH_INTERVAL_MS = MINUTE_MS;
 
 /** The next midnight or curfew edge, or the daylight saving change before it. */
 function getCalendarDeadline(
-  {time, rules}: EngineState,
+  state: EngineState,
   {calendar}: Situation,
 ): ElapsedTime {
+  const {time} = state;
   const minuteOfWeek = getMinuteOfWeek(time.localTime);
+  const edgeMin =
+    selectCurfewEdges(state).find(edge => edge > minuteOfWeek) ?? Infinity;
   const delayMs = Math.min(
     getStartOfDay(time.localTime) + DAY_MS - time.localTime,
-    ...Object.values(rules).map(
-      rule => getCurfewPhase(rule.curfews, minuteOfWeek).remainingMs,
-    ),
+    Math.round((edgeMin - minuteOfWeek) * MINUTE_MS),
   );
   const deadline = time.nowAt + delayMs;
   return (

@@ -1,6 +1,7 @@
-import {selectAllowanceMs, selectIsBlocked} from '../../entities/Block';
+import {selectAllowanceMs} from '../../entities/Block';
+import {getCurfewPhase, selectAllCurfews} from '../../entities/Rule';
 import {selectWatchedApps} from '../../entities/WatchedApp';
-import {SECOND_MS} from '../../shared/lib/time';
+import {getMinuteOfWeek, SECOND_MS} from '../../shared/lib/time';
 import type {EngineState} from '../engineState';
 import type {Situation} from '../situation';
 
@@ -11,23 +12,31 @@ const APP_POLL_INTERVAL_MS = 500;
 /** With less left, an app could pass its limit before an idle poll found it open. */
 const LOW_ALLOWANCE_MS = 10 * SECOND_MS;
 
+function isAnyAppBlockedOrNearLimit(state: EngineState): boolean {
+  const {locks, sittings, time} = state;
+  return (
+    locks.some(lock => lock.endsAt > time.nowAt) ||
+    getCurfewPhase(selectAllCurfews(state), getMinuteOfWeek(time.localTime))
+      .isActive ||
+    selectWatchedApps(state).some(
+      ({id}) =>
+        sittings[id]?.block || selectAllowanceMs(state, id) < LOW_ALLOWANCE_MS,
+    )
+  );
+}
+
 /** How often the native side checks for new events. Null for never. */
 export function getPollIntervalMs(
   state: EngineState,
   situation: Situation,
 ): number | null {
-  const apps = selectWatchedApps(state);
-  if (!situation.isScreenOn || apps.length === 0) {
+  if (!situation.isScreenOn || selectWatchedApps(state).length === 0) {
     return null;
   }
   const needsFastDetection =
     situation.hasUsageAccess &&
     situation.hasOverlay &&
-    apps.some(
-      ({id}) =>
-        selectIsBlocked(state, id) ||
-        selectAllowanceMs(state, id) < LOW_ALLOWANCE_MS,
-    );
+    isAnyAppBlockedOrNearLimit(state);
   if (!needsFastDetection) {
     return IDLE_POLL_INTERVAL_MS;
   }

@@ -123,12 +123,20 @@ export class UsageReader {
 
     const {homePackageName} = usageSource.readDeviceStatus();
     const finalUntilAt = Math.max(batch.startAt, batch.finalUntilAt);
+    // A rebuild reads the settled days only to find the app in front, unless it backfills.
+    const start =
+      cursor || needsHistory
+        ? batch.startAt
+        : Math.max(
+            batch.startAt,
+            Math.min(state.checkpoint.settledAt, finalUntilAt),
+          );
     const {foreground, useIntervals, finalForeground} = replayEvents(
       cursor?.foreground ?? EMPTY_FOREGROUND,
       normalizeEvents(
         addStartupEvents(batch, [...state.checkpoint.unsettledBoots, bootAt]),
       ),
-      {start: batch.startAt, end: time.nowAt, finalUntilAt},
+      {start, end: time.nowAt, finalUntilAt},
       homePackageName,
     );
     const calendar = this.getCalendar(time);

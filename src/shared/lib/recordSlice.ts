@@ -1,4 +1,4 @@
-import {createAction, createSlice, type Slice} from '@reduxjs/toolkit';
+import {createAction, createSlice, freeze, type Slice} from '@reduxjs/toolkit';
 
 /** Carries the new state of each slice that one engine run changed, by slice name. */
 export const stateCommitted = createAction<Record<string, unknown>>(
@@ -23,7 +23,8 @@ export function createRecordSlice<State, Name extends string>(
       builder.addMatcher(
         (action): action is CommitAction =>
           stateCommitted.match(action) && name in action.payload,
-        (_state, action) => action.payload[name] as State,
+        // Immer walks every nested value of a result that is not frozen.
+        (_state, action) => freeze(action.payload[name] as State),
       );
     },
   });

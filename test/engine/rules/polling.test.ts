@@ -21,6 +21,15 @@ describe('the poll interval', () => {
     expect(getPollIntervalMs(await startLocked())).toBe(100);
   });
 
+  it("is 100 ms on the home screen once one app's curfew starts", async () => {
+    const phone = await TestPhone.startWithRule({});
+    await phone.watchApp('chat', {
+      curfews: [{start: '09:01', end: '10:00', days: [1]}],
+    });
+    await phone.advanceSeconds(60);
+    expect(getPollIntervalMs(phone)).toBe(100);
+  });
+
   it('is 500 ms in another app while an app is blocked', async () => {
     const phone = await startLocked();
     await phone.openAppFor(1, 'notes');

@@ -1,11 +1,22 @@
+import {isPlainObject} from '@reduxjs/toolkit';
 import {z} from 'zod/v3';
 import {omitKey} from '../../../shared/lib/collections';
 import {createRecordSlice} from '../../../shared/lib/recordSlice';
 
 const MAX_DATE_COUNT = 90;
 
+function isDurationRecord(value: unknown): boolean {
+  return (
+    isPlainObject(value) &&
+    Object.values(value).every(
+      durationMs => Number.isFinite(durationMs) && durationMs >= 0,
+    )
+  );
+}
+
 export const dayUsageSchema = z.object({
-  usedMsByApp: z.record(z.number().min(0)),
+  // Start-up validates 90 of these, and `z.record` is slow for that many entries.
+  usedMsByApp: z.custom<Record<string, number>>(isDurationRecord),
   /** The apps that had their one extension past the daily cap. */
   extendedAppIds: z.array(z.string()),
   /** The elapsed time of the last change. Pruning uses it, so a wrong clock deletes nothing. */

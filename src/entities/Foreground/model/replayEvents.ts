@@ -1,6 +1,6 @@
 import type {ElapsedTime, Interval} from '../../../shared/lib/time';
+import {applyForegroundEvent} from './applyForegroundEvent';
 import {
-  applyForegroundEvent,
   getPackagesInUse,
   isSameActivity,
   type Foreground,

@@ -1,22 +1,35 @@
 import {z} from 'zod/v3';
 import {createRecordSlice} from '../../../shared/lib/recordSlice';
-import {questTypeSchema} from './quest';
+import {QUEST_TYPES, type QuestType} from './quest';
 
 const MAX_STORED_ATTEMPT_COUNT = 1000;
 
-const questAttemptSchema = z.object({
-  appId: z.string(),
+const OUTCOMES = ['solved', 'failed', 'refused'] as const;
+
+export interface QuestAttempt {
+  appId: string;
   /** Null when the user refused before a quest was set. */
-  type: questTypeSchema.nullable(),
-  outcome: z.enum(['solved', 'failed', 'refused']),
-  attemptCount: z.number().int(),
-  date: z.string(),
-});
+  type: QuestType | null;
+  outcome: (typeof OUTCOMES)[number];
+  attemptCount: number;
+  date: string;
+}
 
-export const questAttemptsSchema = z.array(questAttemptSchema);
+function isQuestAttempt(attempt: QuestAttempt | null): boolean {
+  return (
+    typeof attempt?.appId === 'string' &&
+    (attempt.type === null || QUEST_TYPES.includes(attempt.type)) &&
+    OUTCOMES.includes(attempt.outcome) &&
+    Number.isInteger(attempt.attemptCount) &&
+    typeof attempt.date === 'string'
+  );
+}
+
+// An object schema for each of 1,000 records would take a quarter of the start-up time.
+export const questAttemptsSchema = z.custom<QuestAttempt[]>(
+  value => Array.isArray(value) && value.every(isQuestAttempt),
+);
 export const askedRiddleIdsSchema = z.array(z.string());
-
-export type QuestAttempt = z.infer<typeof questAttemptSchema>;
 
 export const questAttemptsSlice = createRecordSlice<
   QuestAttempt[],

@@ -42,22 +42,24 @@ export function getCurfewDurationMin({
 }
 
 /** The blocked minutes of the week, from Sunday 00:00, sorted and joined where they touch. */
-const getWeekIntervals = weakMapMemoize((curfews: Curfews): Interval[] => {
-  const intervals: Interval[] = [];
-  for (const curfew of curfews) {
-    const startMin = parseTimeOfDay(curfew.start);
-    const durationMin = getCurfewDurationMin(curfew);
-    for (const day of curfew.days) {
-      const start = day * MINUTES_PER_DAY + startMin;
-      const end = start + durationMin;
-      intervals.push({start, end: Math.min(end, MINUTES_PER_WEEK)});
-      if (end > MINUTES_PER_WEEK) {
-        intervals.push({start: 0, end: end - MINUTES_PER_WEEK});
+export const getWeekIntervals = weakMapMemoize(
+  (curfews: Curfews): Interval[] => {
+    const intervals: Interval[] = [];
+    for (const curfew of curfews) {
+      const startMin = parseTimeOfDay(curfew.start);
+      const durationMin = getCurfewDurationMin(curfew);
+      for (const day of curfew.days) {
+        const start = day * MINUTES_PER_DAY + startMin;
+        const end = start + durationMin;
+        intervals.push({start, end: Math.min(end, MINUTES_PER_WEEK)});
+        if (end > MINUTES_PER_WEEK) {
+          intervals.push({start: 0, end: end - MINUTES_PER_WEEK});
+        }
       }
     }
-  }
-  return mergeIntervals(intervals);
-});
+    return mergeIntervals(intervals);
+  },
+);
 
 export interface CurfewPhase {
   isActive: boolean;

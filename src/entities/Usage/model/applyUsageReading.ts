@@ -23,10 +23,10 @@ function getWatchedUse(
   {coverIntervals}: UsageContext,
 ): readonly Interval[] {
   const intervals = useIntervals?.get(app.id) ?? [];
-  return subtractIntervals(
-    clipIntervals(clipIntervals(intervals, range), getWatchPeriod(app)),
-    coverIntervals,
-  );
+  const [watchedRange] = clipIntervals([range], getWatchPeriod(app));
+  return watchedRange
+    ? subtractIntervals(clipIntervals(intervals, watchedRange), coverIntervals)
+    : [];
 }
 
 function settleApp<State extends UsageState>(
