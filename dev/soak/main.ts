@@ -11,6 +11,7 @@ async function runSoak(): Promise<void> {
     options: {
       days: {type: 'string', default: '10000'},
       seed: {type: 'string', default: '1'},
+      shrink: {type: 'boolean', default: false},
     },
   });
   const [numRuns, seed] = [Number(values.days), Number(values.seed)];
@@ -29,7 +30,8 @@ async function runSoak(): Promise<void> {
         console.log(`${runCount} runs passed`);
       }
     }),
-    {numRuns, seed, unbiased: true},
+    // Shrinking a day can take thousands of runs.
+    {numRuns, seed, unbiased: true, endOnFailure: !values.shrink},
   );
   if (details.failed) {
     console.log(`FAIL day ${details.numRuns}: ${details.errorInstance}`);
