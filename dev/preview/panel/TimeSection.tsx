@@ -25,7 +25,15 @@ const TIME_ZONES = [
 
 export function TimeSection({device, state}: DeviceProps): ReactElement {
   const isFrozen = useObservable(isTimeFrozen);
-  const [clockInput, setClockInput] = useState(state.localTime.slice(0, 16));
+  // The field follows the phone's clock until it is edited.
+  const [editedTime, setEditedTime] = useState<string | null>(null);
+  const clockInput = editedTime ?? state.localTime.slice(0, 16);
+
+  function moveClock(): void {
+    device.setClock(clockInput);
+    setEditedTime(null);
+  }
+
   return (
     <section>
       <h2>Time</h2>
@@ -47,11 +55,9 @@ export function TimeSection({device, state}: DeviceProps): ReactElement {
           aria-label="New clock time"
           max="9999-12-31T23:59"
           value={clockInput}
-          onChange={event => setClockInput(event.target.value)}
+          onChange={event => setEditedTime(event.target.value)}
         />
-        <button
-          disabled={clockInput === ''}
-          onClick={() => device.setClock(clockInput)}>
+        <button disabled={clockInput === ''} onClick={moveClock}>
           Move clock
         </button>
         <select

@@ -15,6 +15,7 @@
   /* Also makes the screen the containing block of fixed descendants. */
   transform: scale(var(--scale));
   transform-origin: 0 0;
+  user-select: none;
 }
 
 .preview:not(.full-window) .screen {
