@@ -14,12 +14,7 @@ import {
 } from '../../entities/Time';
 import type {UsageReading} from '../../entities/Usage';
 import type {DeviceServices} from '../../shared/device';
-import {
-  createCalendar,
-  DAY_MS,
-  type Calendar,
-  type ElapsedTime,
-} from '../../shared/lib/time';
+import {createCalendar, DAY_MS, type ElapsedTime} from '../../shared/lib/time';
 import type {EngineState} from '../engineState';
 import {
   alignAfterMissedChange,
@@ -29,6 +24,11 @@ import {
   type ClockChange,
 } from './EventHistory';
 import {MAX_EVENT_AGE_MS, MAX_EVENT_DELAY_MS} from './queryEvents';
+import {
+  addEarlierOffsets,
+  findEarlierOffset,
+  type EarlierOffset,
+} from './readingCalendar';
 
 /** How far back the event that resumed the app in front can lie. */
 const FOREGROUND_LOOKBACK_MS = 3 * DAY_MS;
@@ -46,6 +46,8 @@ interface Cursor {
   /** The use after `startAt`, as last read. */
   useIntervals: UseIntervals;
   time: CurrentTime;
+  /** The offsets that held after `startAt`, before the current one. */
+  earlierOffsets: EarlierOffset[];
 }
 
 interface Query {
@@ -139,12 +141,19 @@ export class UsageReader {
       {start, end: time.nowAt, finalUntilAt},
       homePackageName,
     );
-    const calendar = this.getCalendar(time);
+    const calendar = createCalendar(time.wallOffsetMs, clock);
+    const earlierOffsets = [
+      ...(cursor?.earlierOffsets ?? []),
+      ...findEarlierOffset(calendar, this.cursor?.time, time.nowAt),
+    ];
     this.cursor = {
       startAt: finalUntilAt,
       foreground: finalForeground,
       useIntervals,
       time,
+      earlierOffsets: earlierOffsets.filter(
+        ({untilAt}) => untilAt > finalUntilAt,
+      ),
     };
     return {
       untilAt: time.nowAt,
@@ -154,7 +163,7 @@ export class UsageReader {
         startAt: cursor.startAt,
         useIntervals: cursor.useIntervals,
       },
-      calendar,
+      calendar: addEarlierOffsets(calendar, earlierOffsets),
       historyAnchor: batch.anchor,
       foreground,
       packagesInUse: getPackagesInUse(foreground, homePackageName),
@@ -171,24 +180,6 @@ export class UsageReader {
       state.time.wallOffsetMs !== anchor.wallOffsetMs;
     const isRecent = time.nowAt - (this.cursor?.startAt ?? -Infinity) < DAY_MS;
     return isRecent && !hasMixedClocks ? this.cursor : null;
-  }
-
-  /**
-   * A change of clock or time zone is signalled at once, so the time since the last reading passed
-   * under the calendar of that reading.
-   */
-  private getCalendar(time: CurrentTime): Calendar {
-    const calendar = createCalendar(time.wallOffsetMs, this.device.clock);
-    const previousTime = this.cursor?.time;
-    if (
-      !previousTime ||
-      calendar.toLocalTime(previousTime.nowAt) === previousTime.localTime
-    ) {
-      return calendar;
-    }
-    return {
-      toLocalTime: at => at + previousTime.localTime - previousTime.nowAt,
-    };
   }
 
   private async queryHistory(

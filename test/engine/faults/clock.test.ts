@@ -1,4 +1,10 @@
-import {ALL_DAY_CURFEW, EVERY_DAY, trackPhones, VIDEO} from './FaultyPhone';
+import {
+  ALL_DAY_CURFEW,
+  EVERY_DAY,
+  LATE_EVENTS,
+  trackPhones,
+  VIDEO,
+} from './FaultyPhone';
 
 const startPhone = trackPhones();
 
@@ -177,6 +183,23 @@ describe('travel', () => {
       '2027-01-10': 30,
     });
   });
+
+  it.each([
+    ['07:00', 'America/Los_Angeles'],
+    ['20:00', 'Asia/Tokyo'],
+  ])(
+    'corrects the credited date when a late pause follows a change at %s to %s',
+    async (time, timeZone) => {
+      const phone = await startPhone({}, LATE_EVENTS, {
+        startTime: `2027-01-11T${time}:00`,
+      });
+      await phone.openAppFor(20);
+      await phone.goHomeFor(1);
+      await phone.device.setTimeZone(timeZone);
+      await phone.advanceSeconds(10);
+      expect(getUsedSecByDate(phone)['2027-01-11']).toBe(20);
+    },
+  );
 
   it('removes the overlay when the curfew does not apply in the new zone', async () => {
     const curfews = [{start: '08:00', end: '10:00', days: EVERY_DAY}];

@@ -90,7 +90,7 @@ export interface DateInterval extends Interval {
   date: string;
 }
 
-/** Splits `range` at each local midnight. */
+/** Splits `range` wherever the local date changes. */
 export function splitByDate(
   calendar: Calendar,
   range: Interval,
@@ -98,8 +98,15 @@ export function splitByDate(
   const parts: DateInterval[] = [];
   let start = range.start;
   while (start < range.end) {
-    const end = Math.min(findNextMidnight(calendar, start), range.end);
-    parts.push({start, end, date: getDate(calendar.toLocalTime(start))});
+    const date = getDate(calendar.toLocalTime(start));
+    const dateEnd = Math.min(findNextMidnight(calendar, start), range.end);
+    // A clock that is moved back leaves the date without reaching its midnight.
+    const changeAt = findOffsetChange(calendar, {start, end: dateEnd});
+    const end =
+      changeAt !== null && getDate(calendar.toLocalTime(changeAt)) !== date
+        ? changeAt
+        : dateEnd;
+    parts.push({start, end, date});
     start = end;
   }
   return parts;
