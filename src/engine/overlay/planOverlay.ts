@@ -42,8 +42,10 @@ export function planOverlay(
     shouldBlock(state, situation, packageName),
   );
   if (appId !== null && blockedAppIds.includes(appId)) {
-    // After a failed query anything may be under the window, even a call.
-    const keepsCover = isCoverUp && situation.lastQueryOutcome !== 'failed';
+    // After a failed query anything but our own activity may be under the window, even a call.
+    const isFrontUnknown =
+      situation.lastQueryOutcome === 'failed' && !situation.isActivityVisible;
+    const keepsCover = isCoverUp && !isFrontUnknown;
     return {appId, needsCover: keepsCover || situation.isForegroundFresh};
   }
   if (blockedAppIds[0] !== undefined && situation.isForegroundFresh) {

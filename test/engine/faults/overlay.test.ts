@@ -110,6 +110,16 @@ describe('the overlay', () => {
     expect(phone.shownOverlay).toBeNull();
   });
 
+  it('counts no use of an unclosed app behind it while queries fail', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      missingCloseProbability: 1,
+    });
+    await phone.openAppFor(5);
+    phone.device.setFaults({failingQueryCount: 2});
+    await phone.advanceSeconds(20);
+    expect(phone.video.dailyUsedSec).toBe(0);
+  });
+
   it('is marked as covered until the late pause of the app is read', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW, LATE_EVENTS);
     await phone.openAppFor(4);
