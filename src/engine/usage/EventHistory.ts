@@ -66,23 +66,27 @@ export function updateAnchor(
   };
 }
 
-/** Like `displaceAnchor`, for an unshifted change at an unknown moment since the anchor was taken. */
+/** Like `displaceAnchor`, for an unshifted change at an unknown moment after `settledAt`. */
 export function alignAfterMissedChange(
   anchor: HistoryAnchor,
   time: CurrentTime,
-  hasRebooted: boolean,
+  {settledAt, bootAt}: {settledAt: ElapsedTime; bootAt: ElapsedTime},
 ): HistoryAnchor {
   const jumpMs = getClockJumpMs(anchor, time);
   const displacedAnchor = displaceAnchor(anchor, time);
   // Without automatic time the hours with the power off look like a jump forward, which leaves the
-  // earlier events before the boot. A small correction displaces no event by much.
-  const isHarmless =
-    (hasRebooted && jumpMs > 0) || Math.abs(jumpMs) <= MAX_EVENT_DELAY_MS;
+  // displaced events before the boot. They matter only if some of that time is unsettled.
+  const isBeforeBoot = bootAt >= settledAt && jumpMs > 0;
+  const isSettled = isBeforeBoot && bootAt - settledAt <= MAX_EVENT_DELAY_MS;
+  // A small correction displaces no event by much.
+  if (isSettled || Math.abs(jumpMs) <= MAX_EVENT_DELAY_MS) {
+    return displacedAnchor;
+  }
   const staleUntilAt = Math.max(
-    time.nowAt,
+    isBeforeBoot ? bootAt - 1 : time.nowAt,
     displacedAnchor.staleUntilAt ?? -Infinity,
   );
-  return isHarmless ? displacedAnchor : {...displacedAnchor, staleUntilAt};
+  return {...displacedAnchor, staleUntilAt};
 }
 
 /**

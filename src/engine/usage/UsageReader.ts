@@ -191,11 +191,10 @@ export class UsageReader {
     const anchor =
       query.clockChange === 'unshifted'
         ? await this.history.includeFutureEvents(
-            alignAfterMissedChange(
-              query.anchor,
-              query.time,
-              bootAt >= settledAt,
-            ),
+            alignAfterMissedChange(query.anchor, query.time, {
+              settledAt,
+              bootAt,
+            }),
             nowAt,
           )
         : {...query.anchor, wallOffsetMs};

@@ -172,6 +172,23 @@ describe('daylight saving', () => {
   });
 });
 
+it('does not count the hours with the power off on Android 8 after a missed, unshifted jump', async () => {
+  const phone = await startPhone(
+    {},
+    {keepsHistoryUnshifted: true},
+    {apiLevel: 26},
+  );
+  await phone.openAppFor(65);
+  phone.device.setFaults({failingQueryCount: Infinity});
+  await phone.device.reboot({offDurationMs: 1_200_000});
+  await phone.device.killProcess();
+  await phone.openAppFor(60, 'notes');
+  await phone.device.setClock('2027-01-11T09:30:00');
+  phone.device.setFaults({failingQueryCount: 0});
+  await phone.device.restartProcess();
+  expect(phone.video.dailyUsedSec).toBe(65);
+});
+
 describe('travel', () => {
   it('splits use between the dates of the two zones', async () => {
     const phone = await startPhone({}, {}, {startTime: '2027-01-11T07:00:00'});

@@ -184,6 +184,17 @@ describe('the overlay', () => {
     expect(phone.device.listPackagesInUse()).toEqual([CHAT]);
   });
 
+  it('leaves a former split-screen partner that it started over too late, with events swapped', async () => {
+    const phone = await startPhone(ALL_DAY_CURFEW, {
+      swapEventProbability: 1,
+      activityStartDelayMs: 2000,
+    });
+    await phone.device.openSplitScreen([VIDEO, NOTES]);
+    await phone.advanceSeconds(0.3);
+    await phone.openAppFor(5, 'notes');
+    expect(phone.shownOverlay).toBeNull();
+  });
+
   it('does not appear for a slow answer after the user has moved on', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW);
     await phone.device.delayUsageCalls(1, 1500);

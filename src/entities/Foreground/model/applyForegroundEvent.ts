@@ -1,5 +1,5 @@
 import {OVERLAY_ACTIVITY_CLASS_NAME} from '../../../shared/device';
-import {MINUTE_MS, SECOND_MS} from '../../../shared/lib/time';
+import {MINUTE_MS, SECOND_MS, type ElapsedTime} from '../../../shared/lib/time';
 import {
   EMPTY_FOREGROUND,
   isHomeResumed,
@@ -16,10 +16,15 @@ const LAUNCH_TIMEOUT_MS = 3 * SECOND_MS;
 /** The overlay pauses both apps of a split screen within this time. */
 const SAME_SWITCH_MS = 100;
 
-/** While it is, the events of other apps come from the other pane of a split screen. */
-function isOverlayResumed({resumedActivities}: Foreground): boolean {
+/** Whether the overlay was already in front at `at`, so that an event then comes from the other pane. */
+function isOverlayInPane(
+  {resumedActivities}: Foreground,
+  at: ElapsedTime,
+): boolean {
   return resumedActivities.some(
-    ({className}) => className === OVERLAY_ACTIVITY_CLASS_NAME,
+    ({className, resumedAt}) =>
+      className === OVERLAY_ACTIVITY_CLASS_NAME &&
+      at - resumedAt > SAME_SWITCH_MS,
   );
 }
 
@@ -70,7 +75,7 @@ function applyResume(
       },
     ],
     packagesBehindOverlay:
-      isOverlay || (!isHome && isOverlayResumed(foreground))
+      isOverlay || (!isHome && isOverlayInPane(foreground, at))
         ? packagesBehindOverlay
         : [],
   };
@@ -101,16 +106,18 @@ function removeActivity(
   const resumedActivities = foreground.resumedActivities.filter(
     resumed => resumed !== activity,
   );
-  if (
-    event.className === OVERLAY_ACTIVITY_CLASS_NAME ||
-    isReplaced(activity, event)
-  ) {
+  const isOverlay = event.className === OVERLAY_ACTIVITY_CLASS_NAME;
+  if (isOverlay && isReplaced(activity, event)) {
+    // The app that seemed to be in the other pane has replaced the overlay.
+    return {...foreground, resumedActivities, packagesBehindOverlay: []};
+  }
+  if (isOverlay || isReplaced(activity, event)) {
     return {...foreground, resumedActivities};
   }
   // An app that closed earlier had left the split screen before the overlay came.
   const isSameSwitch = event.at - foreground.appClosedAt <= SAME_SWITCH_MS;
   const earlierPackages =
-    isSameSwitch || isOverlayResumed(foreground)
+    isSameSwitch || isOverlayInPane(foreground, event.at)
       ? foreground.packagesBehindOverlay
       : [];
   return {
