@@ -95,6 +95,7 @@ export function alignAfterMissedChange(
  */
 export class EventHistory {
   private readonly staleKeys = new Set<string>();
+  private markedAnchorKey: string | null = null;
 
   constructor(private readonly device: DeviceServices) {}
 
@@ -159,7 +160,13 @@ export class EventHistory {
     startAt: ElapsedTime,
     {staleUntilAt, wallOffsetMs}: HistoryAnchor,
   ): Promise<void> {
-    if (staleUntilAt === null || staleUntilAt <= startAt) {
+    // Marking again under the same anchor would take the latest real events for stale ones.
+    const anchorKey = [staleUntilAt, wallOffsetMs].join();
+    if (
+      staleUntilAt === null ||
+      staleUntilAt <= startAt ||
+      anchorKey === this.markedAnchorKey
+    ) {
       return;
     }
     const range = {
@@ -169,5 +176,6 @@ export class EventHistory {
     for (const event of await queryEvents(this.device, range, wallOffsetMs)) {
       this.staleKeys.add(getEventKey(event));
     }
+    this.markedAnchorKey = anchorKey;
   }
 }

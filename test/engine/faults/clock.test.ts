@@ -189,6 +189,18 @@ it('does not count the hours with the power off on Android 8 after a missed, uns
   expect(phone.video.dailyUsedSec).toBe(65);
 });
 
+it('blocks an app that opens just as usage access returns, after an unshifted jump back', async () => {
+  const phone = await startPhone(ALL_DAY_CURFEW, {keepsHistoryUnshifted: true});
+  await phone.device.setClock('2027-01-10T09:00:00');
+  await phone.device.setPermission('usage', false);
+  await phone.advanceSeconds(10);
+  await phone.device.turnScreenOff();
+  await phone.device.setPermission('usage', true);
+  await phone.advanceSeconds(10);
+  await phone.openAppFor(1);
+  expect(phone.shownOverlay).toBe('activity');
+});
+
 describe('travel', () => {
   it('splits use between the dates of the two zones', async () => {
     const phone = await startPhone({}, {}, {startTime: '2027-01-11T07:00:00'});
