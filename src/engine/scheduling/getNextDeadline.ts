@@ -2,7 +2,7 @@ import {selectAllowanceMs, selectIsBlocked} from '../../entities/Block';
 import {selectPendingChanges} from '../../entities/PendingChange';
 import {selectCurfewEdges} from '../../entities/Rule';
 import {getSittingCloseAt} from '../../entities/Sitting';
-import {selectIsWatched} from '../../entities/WatchedApp';
+import {selectIsWatched, selectWatchedApps} from '../../entities/WatchedApp';
 import {OWN_PACKAGE_NAME} from '../../shared/device';
 import {
   DAY_MS,
@@ -75,11 +75,13 @@ export function getNextDeadline(
     ...selectPendingChanges(state).map(change => change.effectiveAt),
   ].filter(deadline => deadline > nowAt);
 
-  if (!situation.hasUsageAccess) {
-    return Math.min(...fixedDeadlines);
-  }
-  if (situation.lastQueryOutcome === 'failed') {
-    return Math.min(...fixedDeadlines, nowAt + IDLE_POLL_INTERVAL_MS);
+  // Access can be lost and regained between two native checks, which then signal nothing.
+  if (!situation.hasUsageAccess || situation.lastQueryOutcome === 'failed') {
+    const retryAt =
+      selectWatchedApps(state).length > 0
+        ? nowAt + IDLE_POLL_INTERVAL_MS
+        : Infinity;
+    return Math.min(...fixedDeadlines, retryAt);
   }
   return Math.min(
     ...fixedDeadlines,

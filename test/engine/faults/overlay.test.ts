@@ -120,6 +120,16 @@ describe('the overlay', () => {
     expect(phone.video.dailyUsedSec).toBe(0);
   });
 
+  it('appears after usage access is lost and regained between two native checks', async () => {
+    const phone = await startPhone({});
+    await phone.openAppFor(6);
+    await phone.device.setPermission('usage', false);
+    await phone.saveRule(ALL_DAY_CURFEW);
+    await phone.device.setPermission('usage', true);
+    await phone.advanceSeconds(5);
+    expect(phone.shownOverlay).toBe('activity');
+  });
+
   it('is marked as covered until the late pause of the app is read', async () => {
     const phone = await startPhone(ALL_DAY_CURFEW, LATE_EVENTS);
     await phone.openAppFor(4);
