@@ -12,6 +12,7 @@ const APP_POLL_INTERVAL_MS = 500;
 /** With less left, an app could pass its limit before an idle poll found it open. */
 const LOW_ALLOWANCE_MS = 10 * SECOND_MS;
 
+/** Must agree with `selectAppStatus`, which is too slow to call for each of 200 apps at every run. */
 function isAnyAppBlockedOrNearLimit(state: EngineState): boolean {
   const {locks, sittings, time} = state;
   return (
